@@ -1,0 +1,1 @@
+export const createDevSettings = () => ({ codeHashKey: 'development-only-key' });

@@ -1,0 +1,78 @@
+rules_version = '2';
+
+// A client writes only its own profile. Every other document is written by the functions, which bypass
+// these rules. A path with no rule here is closed to all clients.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    function isUser(userId) {
+      return request.auth != null && request.auth.uid == userId;
+    }
+
+    function getMembership() {
+      return get(/databases/$(database)/documents/memberships/$(request.auth.uid)).data;
+    }
+
+    function isMember(arenaId) {
+      return request.auth != null && getMembership().status == 'active' && getMembership().arenaId == arenaId;
+    }
+
+    function isOrganizer(arenaId) {
+      return isMember(arenaId) && getMembership().role == 'organizer';
+    }
+
+    function isValidProfile(profile) {
+      let fields = ['authSubject', 'displayName', 'phone', 'hand', 'sharePhone', 'mutedNotifications', 'createdAt'];
+      return profile.keys().hasAll(fields) && profile.keys().hasOnly(fields)
+        && profile.authSubject == request.auth.uid
+        && profile.displayName.matches('[^\\p{Z}\\p{Cc}][^\\p{Cc}]{0,38}[^\\p{Z}\\p{Cc}]')
+        && (profile.phone == null || profile.phone.matches('[+]?[0-9]{6,15}'))
+        && profile.hand in ['right', 'left']
+        && profile.sharePhone is bool
+        && profile.mutedNotifications is list
+        && profile.mutedNotifications.size() <= 7
+        && profile.mutedNotifications.hasOnly(['email', 'push', 'challenges', 'results', 'disputes', 'bookings', 'watches'])
+        && profile.createdAt is int;
+    }
+
+    match /users/{userId} {
+      allow get: if isUser(userId);
+      // A deleted account's ID token stays valid for up to an hour.
+      allow create: if isUser(userId) && isValidProfile(request.resource.data)
+        && !exists(/databases/$(database)/documents/deletedUsers/$(userId));
+      allow update: if isUser(userId) && isValidProfile(request.resource.data)
+        && request.resource.data.createdAt == resource.data.createdAt;
+    }
+
+    match /memberships/{userId} {
+      allow get: if isUser(userId);
+      allow read: if isOrganizer(resource.data.arenaId);
+    }
+
+    match /notifications/{notificationId} {
+      allow read: if isUser(resource.data.userId);
+    }
+
+    match /arenas/{arenaId} {
+      allow get: if request.auth != null && (resource == null || !resource.data.hidden);
+      allow list: if request.auth != null && resource.data.hidden == false;
+
+      match /{collectionName}/{documentId} {
+        allow read: if collectionName in [
+          'standings', 'seasons', 'seasonSummaries', 'challenges', 'matches', 'opponentRecords', 'tournaments', 'days', 'blocks'
+        ] && isMember(arenaId);
+      }
+
+      match /bookings/{bookingId} {
+        allow read: if isOrganizer(arenaId) || (isMember(arenaId) && isUser(resource.data.userId));
+      }
+
+      match /watches/{watchId} {
+        allow read: if isMember(arenaId) && isUser(resource.data.userId);
+      }
+
+      match /allowances/{userId} {
+        allow get: if isMember(arenaId) && isUser(userId);
+      }
+    }
+  }
+}

@@ -1,0 +1,1 @@
+export const notificationsHandlers = { commands: {}, jobs: {} };

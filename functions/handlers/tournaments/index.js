@@ -1,0 +1,1 @@
+export const tournamentsHandlers = { commands: {}, jobs: {} };

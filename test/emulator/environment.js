@@ -1,0 +1,19 @@
+import { getPorts, PROJECT_ID } from '../../dev/ports.js';
+
+const DEFAULT_APP_PORT = 8081;
+
+export const getLocalPorts = () => getPorts(Number(process.env.PORT ?? DEFAULT_APP_PORT));
+
+export const getFunctionUrl = (functionName) =>
+  `http://127.0.0.1:${getLocalPorts().functions}/${PROJECT_ID}/us-central1/${functionName}`;
+
+/** Points the Admin SDK of this process, and of its subprocesses, at the emulators. */
+export function setEmulatorEnvironment() {
+  const ports = getLocalPorts();
+  Object.assign(process.env, {
+    FIRESTORE_EMULATOR_HOST: `127.0.0.1:${ports.firestore}`,
+    FIREBASE_AUTH_EMULATOR_HOST: `127.0.0.1:${ports.auth}`,
+    // Without this, Google's auth library probes the cloud metadata address.
+    METADATA_SERVER_DETECTION: 'none',
+  });
+}

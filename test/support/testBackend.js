@@ -1,0 +1,22 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { REFUSAL_MESSAGES } from '../../functions/domain/refusals/index.js';
+import { connectBackend } from '../emulator/backend.js';
+
+/** Returns a backend on a new, empty project, where no trigger fires. `sentMail` collects its mail. */
+export function createTestBackend() {
+  const sentMail = [];
+  const mailer = {
+    async send(to, subject, body) {
+      sentMail.push({ to, subject, body });
+    },
+  };
+  return { ...connectBackend(`demo-test-${randomUUID().slice(0, 8)}`, mailer), sentMail };
+}
+
+/** Asserts that `promise` rejects with a Refusal of `expectedReason`, and returns its `details`. */
+export async function assertRefused(promise, expectedReason) {
+  assert.ok(expectedReason in REFUSAL_MESSAGES, `REFUSAL_MESSAGES has no entry for reason=${expectedReason}`);
+  await assert.rejects(promise, { name: 'Refusal', reason: expectedReason });
+  return promise.catch((refusal) => refusal.details);
+}
