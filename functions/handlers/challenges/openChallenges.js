@@ -1,0 +1,32 @@
+import { isChallengeOpen, OPEN_CHALLENGE_STATUSES } from '../../domain/challenges.js';
+import { getOpponentId } from '../../domain/matches.js';
+import { getArenaCollection } from '../core/documents.js';
+import { enqueueNotification } from '../notifications/enqueueNotification.js';
+
+export const getChallengeRef = (context, challengeId) =>
+  getArenaCollection(context, 'challenges').doc(challengeId);
+
+/** Returns the challenges that are open at `context.now`: those of `userId`, or else the whole arena's. */
+export async function listOpenChallenges(context, { userId } = {}) {
+  const arenaQuery = getArenaCollection(context, 'challenges').where('status', 'in', OPEN_CHALLENGE_STATUSES);
+  const query = userId ? arenaQuery.where('playerIds', 'array-contains', userId) : arenaQuery;
+  const challenges = await context.transaction.runQuery(query);
+  return challenges.filter((challenge) => isChallengeOpen(challenge, context.now));
+}
+
+/** `cause` is 'withdrawn', 'organizer', 'away', 'left' or 'season-closed'. Notifies every player but the caller. */
+export function cancelChallenges(context, challenges, cause) {
+  for (const challenge of challenges) {
+    context.transaction.update(getChallengeRef(context, challenge.id), {
+      status: 'cancelled',
+      cancelCause: cause,
+    });
+    for (const userId of challenge.playerIds.filter((playerId) => playerId !== context.userId)) {
+      enqueueNotification(context, {
+        userId,
+        type: 'challenge-cancelled',
+        params: { challengeId: challenge.id, actorId: getOpponentId(challenge, userId) },
+      });
+    }
+  }
+}
