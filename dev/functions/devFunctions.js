@@ -1,17 +1,22 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { FieldValue, getFirestore } from 'firebase-admin/firestore';
-import { onCall } from 'firebase-functions/https';
+import { onCall, onRequest } from 'firebase-functions/https';
 import { createFunctions } from '../../functions/createFunctions.js';
-import { createMailboxMailer } from './mailboxMailer.js';
+import { handleAuthorization } from './identityProvider.js';
+import { createMailboxMailer, readLatestCode } from './mailboxMailer.js';
 import { createDevSettings } from './settings.js';
 
 initializeApp();
 const db = getFirestore();
-const services = { db, auth: getAuth(), mailer: createMailboxMailer(db), settings: createDevSettings() };
+const services = { db, auth: getAuth(), mailer: createMailboxMailer(), settings: createDevSettings() };
 
 export const devFunctions = {
   ...createFunctions(() => services),
+
+  identityProvider: onRequest(handleAuthorization),
+
+  readLatestCode: onCall(({ data }) => readLatestCode(data.email)),
 
   // The benchmark's baseline: a callable that runs a one-document transaction.
   minimalTransaction: onCall(({ data }) =>

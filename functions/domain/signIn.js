@@ -1,0 +1,26 @@
+import { z } from 'zod';
+import { toAsciiDigits } from './digits.js';
+import { normalizeText } from './text.js';
+
+export const CODE_LENGTH = 6;
+export const CODE_LIFETIME_MINUTES = 10;
+export const MAX_WRONG_TRY_COUNT = 5;
+
+export const PROVIDER_LABELS = { apple: 'Apple', google: 'Google' };
+
+const MAX_EMAIL_LENGTH = 254;
+const INVALID_EMAIL_MESSAGE = 'Enter a full e-mail address, like ana@example.com.';
+
+export const emailSchema = z
+  .string('Enter your e-mail address.')
+  .overwrite((text) => normalizeText(text.normalize('NFKC')).toLowerCase().replace('’', "'"))
+  .min(1, 'Enter your e-mail address.')
+  .max(MAX_EMAIL_LENGTH, `An e-mail address has at most ${MAX_EMAIL_LENGTH} characters.`)
+  .pipe(z.email(INVALID_EMAIL_MESSAGE));
+
+export const normalizeCode = (text) => toAsciiDigits(text).replace(/\D/g, '');
+
+export const codeSchema = z
+  .string()
+  .overwrite(normalizeCode)
+  .length(CODE_LENGTH, `Enter the ${CODE_LENGTH} digits from the e-mail.`);

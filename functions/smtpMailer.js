@@ -1,0 +1,37 @@
+import { createTransport } from 'nodemailer';
+import { emailSchema } from './domain/signIn.js';
+
+const IMPLICIT_TLS_PORT = 465;
+// Nodemailer's defaults exceed a function's 60-second timeout.
+const TIMEOUTS = {
+  dnsTimeout: 10_000,
+  connectionTimeout: 10_000,
+  greetingTimeout: 10_000,
+  socketTimeout: 20_000,
+};
+
+/**
+ * @typedef {object} Mailer
+ * @property {(to: string, subject: string, body: string) => Promise<void>} send
+ *   Sends plain text to one address. Rejects if the message was not accepted for delivery.
+ */
+
+/**
+ * `connection` holds Nodemailer's SMTP options: `host`, `port` and `auth`. TLS is mandatory.
+ * @returns {Mailer}
+ */
+export function createSmtpMailer({ from, connection }) {
+  const transport = createTransport({
+    ...TIMEOUTS,
+    ...connection,
+    secure: connection.port === IMPLICIT_TLS_PORT,
+    requireTLS: true,
+  });
+
+  return {
+    async send(to, subject, body) {
+      // Nodemailer would parse an unvalidated `to` as a list of recipients.
+      await transport.sendMail({ from, to: emailSchema.parse(to), subject, text: body });
+    },
+  };
+}
