@@ -58,7 +58,7 @@ service cloud.firestore {
 
       match /{collectionName}/{documentId} {
         allow read: if collectionName in [
-          'standings', 'seasons', 'seasonSummaries', 'challenges', 'matches', 'opponentRecords', 'tournaments', 'days', 'blocks'
+          'standings', 'seasons', 'seasonSummaries', 'matches', 'opponentRecords', 'tournaments', 'days', 'blocks'
         ] && isMember(arenaId);
       }
 
@@ -66,8 +66,13 @@ service cloud.firestore {
         allow read: if isOrganizer(arenaId) || (isMember(arenaId) && isUser(resource.data.userId));
       }
 
-      match /watches/{watchId} {
-        allow read: if isMember(arenaId) && isUser(resource.data.userId);
+      // A challenge names its players' bookings, which other members must not see.
+      match /challenges/{challengeId} {
+        allow read: if isOrganizer(arenaId) || (isMember(arenaId) && request.auth.uid in resource.data.playerIds);
+      }
+
+      match /missedChallenges/{userId} {
+        allow read: if isOrganizer(arenaId);
       }
 
       match /allowances/{userId} {
