@@ -1,0 +1,43 @@
+import { EMPTY_TOTALS } from '../points.js';
+import { findEntry } from '../standings.js';
+import { incrementSequence, rankEntries, recordEvent, updateEntry } from './draft.js';
+
+const NO_CLASS_FIELDS = { classId: null, ladderIndex: null, classPos: null, classMove: 0 };
+
+/** Moves `userId` to the bottom of `classId`, or out of every ladder if `classId` is null. */
+export function movePlayer(draft, userId, classId) {
+  const entry = findEntry(draft.standings, userId);
+  if (entry.classId === classId) return;
+  if (entry.classId) recordEvent(draft, { type: 'leave', classId: entry.classId, userId });
+  updateEntry(draft, userId, NO_CLASS_FIELDS);
+  if (!classId) return;
+  recordEvent(draft, { type: 'join', classId, userId, isAway: entry.away !== null });
+  updateEntry(draft, userId, { classId });
+}
+
+/** Adds a member with no points. The order of calls is the "earlier membership" of the overall order. */
+export function addPlayer(draft, { userId, displayName, classId }) {
+  const entry = {
+    userId,
+    displayName,
+    ...EMPTY_TOTALS,
+    ...NO_CLASS_FIELDS,
+    overallPos: null,
+    overallMove: 0,
+    joinSequence: incrementSequence(draft),
+    awayDayCount: 0,
+    away: null,
+  };
+  rankEntries(draft, [...draft.standings.entries, entry]);
+  movePlayer(draft, userId, classId);
+}
+
+export function removePlayer(draft, userId) {
+  movePlayer(draft, userId, null);
+  const remainingEntries = draft.standings.entries.filter((entry) => entry.userId !== userId);
+  rankEntries(draft, remainingEntries);
+}
+
+export function renamePlayer(draft, userId, displayName) {
+  updateEntry(draft, userId, { displayName });
+}
