@@ -18,11 +18,7 @@ export const CHALLENGE_DEADLINES = {
   accepted: { field: 'playBy', nextStatus: 'cancelled' },
 };
 
-export const createChallenge = (
-  { id, seasonId, classId, challengerId, challengedId, offeredStarts },
-  now,
-) => ({
-  id,
+export const createChallenge = ({ seasonId, classId, challengerId, challengedId, offeredStarts }, now) => ({
   seasonId,
   classId,
   challengerId,
@@ -47,3 +43,14 @@ export const getChallengeStatus = (challenge, now) => getStatusAt(challenge, CHA
 
 export const isChallengeOpen = (challenge, now) =>
   OPEN_CHALLENGE_STATUSES.includes(getChallengeStatus(challenge, now));
+
+/** Returns 'withdrawn', 'organizer', 'away', 'left', 'season-closed' or 'unplayed', or null if not cancelled. */
+export const getCancelCause = (challenge, now) =>
+  getChallengeStatus(challenge, now) === 'cancelled' ? (challenge.cancelCause ?? 'unplayed') : null;
+
+/** Returns the refusal reason that names the status at `now`, or null if that is `expectedStatus`. */
+export function getChallengeStatusRefusalReason(challenge, expectedStatus, now) {
+  const status = getChallengeStatus(challenge, now);
+  if (status === expectedStatus) return null;
+  return getCancelCause(challenge, now) === 'unplayed' ? 'challenge-unplayed' : `challenge-${status}`;
+}

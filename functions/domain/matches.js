@@ -1,4 +1,6 @@
+import { z } from 'zod';
 import { getDeadline, getStatusAt } from './deadlines.js';
+import { reasonSchema } from './fields.js';
 import { DAY_MS, HOUR_MS } from './time.js';
 
 export const REVIEW_WINDOW_HOURS = 48;
@@ -17,6 +19,8 @@ export const MATCH_DEADLINES = {
   posted: { field: 'disputeBy', nextStatus: 'confirmed' },
   proposed: { field: 'agreeBy', nextStatus: 'expired' },
 };
+
+export const disputeSchema = z.object({ reason: reasonSchema });
 
 /** Returns a key that is the same for both orders of the two `playerIds`. */
 export const getPairKey = (playerIds) => [...playerIds].sort().join(':');
@@ -84,6 +88,20 @@ export const toStandingsResult = (match) => ({
   challengerId: match.type === 'challenge' ? match.playerAId : null,
 });
 
+export const getCountedResult = (match) => (isMatchCounted(match) ? toStandingsResult(match) : null);
+
+/** Returns the friendly among one pair's `matches` that prevents another at `now`, if any. */
+export const findBlockingFriendly = (matches, now) =>
+  matches.find(
+    (match) =>
+      match.type === 'friendly' &&
+      now - match.postedAt < FRIENDLY_INTERVAL_MS &&
+      ['proposed', 'confirmed'].includes(getMatchStatus(match, now)),
+  );
+
+export const getFriendlyRefusalReason = (blockingMatch) =>
+  blockingMatch.status === 'proposed' ? 'friendly-pending' : 'friendly-too-soon';
+
 /** Accepts a match or a challenge. */
 export const canPostResult = ({ playerIds }, { userId, role }) =>
   playerIds.includes(userId) || role === 'organizer';
@@ -102,7 +120,7 @@ export function getReviewRefusalReason(match, userId, now) {
 /** Returns why the organizer `userId` cannot confirm, correct or void `match`, or null if they can. */
 export function getRulingRefusalReason(match, { userId, organizerIds, season }) {
   if (!RESULT_STATUSES.includes(match.status)) return 'no-result';
-  if (season.status !== 'active' || season.id !== match.seasonId) return 'match-season-closed';
+  if (season.status !== 'active' || season.id !== match.seasonId) return 'season-closed';
   const hasUninvolvedOrganizer = organizerIds.some((organizerId) => !match.playerIds.includes(organizerId));
   return match.playerIds.includes(userId) && hasUninvolvedOrganizer ? 'own-match' : null;
 }

@@ -1,10 +1,20 @@
-import { isChallengeOpen, OPEN_CHALLENGE_STATUSES } from '../../domain/challenges.js';
+import {
+  getChallengeStatusRefusalReason,
+  isChallengeOpen,
+  OPEN_CHALLENGE_STATUSES,
+} from '../../domain/challenges.js';
 import { getOpponentId } from '../../domain/matches.js';
+import { Refusal } from '../../domain/refusal.js';
 import { getArenaCollection } from '../core/documents.js';
 import { enqueueNotification } from '../notifications/enqueueNotification.js';
 
 export const getChallengeRef = (context, challengeId) =>
   getArenaCollection(context, 'challenges').doc(challengeId);
+
+export function assertChallengeStatus({ now }, challenge, expectedStatus) {
+  const reason = getChallengeStatusRefusalReason(challenge, expectedStatus, now);
+  if (reason) throw new Refusal(reason);
+}
 
 /** Returns the challenges that are open at `context.now`: those of `userId`, or else the whole arena's. */
 export async function listOpenChallenges(context, { userId } = {}) {

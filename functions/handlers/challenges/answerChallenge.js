@@ -1,0 +1,67 @@
+import { z } from 'zod';
+import { PLAY_WINDOW_MS, getChallengeStatus } from '../../domain/challenges.js';
+import { idSchema, timestampSchema } from '../../domain/fields.js';
+import { Refusal } from '../../domain/refusal.js';
+import { bookFreeCourt } from '../booking/bookFreeCourt.js';
+import { requireArenaDocument } from '../core/documents.js';
+import { assertSeasonOpen } from '../matches/assertSeasonOpen.js';
+import { enqueueNotification } from '../notifications/enqueueNotification.js';
+import { readStandings } from '../standings/store.js';
+import { recordMissedChallenge, resetMissedChallenges } from './missedChallenges.js';
+import { assertChallengeStatus, getChallengeRef } from './openChallenges.js';
+
+async function requireReceivedChallenge(context, challengeId) {
+  const challenge = await requireArenaDocument(context, 'challenges', challengeId);
+  if (challenge.challengedId !== context.userId) throw new Refusal('not-challenged-player');
+  return challenge;
+}
+
+export const acceptChallenge = {
+  access: 'member',
+  input: z.object({ challengeId: idSchema, start: timestampSchema.nullable().default(null) }),
+
+  async run(context, { challengeId, start }) {
+    const { userId, now } = context;
+    const challenge = await requireReceivedChallenge(context, challengeId);
+    if (getChallengeStatus(challenge, now) === 'accepted') return;
+    assertChallengeStatus(context, challenge, 'pending');
+    assertSeasonOpen(context, await readStandings(context));
+
+    if (start !== null) {
+      if (!challenge.offeredStarts.includes(start)) throw new Refusal('start-not-offered');
+      await bookFreeCourt(context, { start, ownerIds: [challenge.challengerId, userId], challengeId });
+    }
+
+    const playBy = now + PLAY_WINDOW_MS;
+    context.transaction.update(getChallengeRef(context, challengeId), {
+      status: 'accepted',
+      acceptedAt: now,
+      playBy,
+    });
+    resetMissedChallenges(context, userId);
+    enqueueNotification(context, {
+      userId: challenge.challengerId,
+      type: 'challenge-accepted',
+      params: { challengeId, actorId: userId, deadline: playBy },
+    });
+  },
+};
+
+export const declineChallenge = {
+  access: 'member',
+  input: z.object({ challengeId: idSchema }),
+
+  async run(context, { challengeId }) {
+    const challenge = await requireReceivedChallenge(context, challengeId);
+    if (challenge.status === 'declined') return;
+    assertChallengeStatus(context, challenge, 'pending');
+
+    context.transaction.update(getChallengeRef(context, challengeId), { status: 'declined' });
+    await recordMissedChallenge(context, context.userId, context.now);
+    enqueueNotification(context, {
+      userId: challenge.challengerId,
+      type: 'challenge-declined',
+      params: { challengeId, actorId: context.userId },
+    });
+  },
+};

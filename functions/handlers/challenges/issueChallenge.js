@@ -1,0 +1,72 @@
+import { z } from 'zod';
+import { getChallengeEligibility } from '../../domain/challengeEligibility.js';
+import { createChallenge, MAX_OFFERED_START_COUNT } from '../../domain/challenges.js';
+import { idSchema, timestampSchema } from '../../domain/fields.js';
+import { Refusal } from '../../domain/refusal.js';
+import { findSlot, getSlotRefusalReason } from '../../domain/slots.js';
+import { enqueueNotification } from '../notifications/enqueueNotification.js';
+import { readStandings } from '../standings/store.js';
+import { getChallengeRef, listOpenChallenges } from './openChallenges.js';
+
+const offeredStartsSchema = z
+  .array(timestampSchema)
+  .max(MAX_OFFERED_START_COUNT, `Offer at most ${MAX_OFFERED_START_COUNT} times.`)
+  .overwrite((starts) => [...new Set(starts)].sort((first, second) => first - second));
+
+function assertBookableStarts({ arena, now }, starts) {
+  for (const start of starts) {
+    const reason = getSlotRefusalReason(findSlot(arena, start), arena.timezone, now);
+    if (reason) throw new Refusal(reason);
+  }
+}
+
+export const issueChallenge = {
+  access: 'member',
+  // The id becomes the match's id too. A UUID cannot equal the id of a fixture or a friendly.
+  input: z.object({
+    challengeId: z.uuid(),
+    challengedId: idSchema,
+    offeredStarts: offeredStartsSchema.default([]),
+  }),
+
+  async run(context, { challengeId, challengedId, offeredStarts }) {
+    const { transaction, arena, userId, now } = context;
+    const challengeRef = getChallengeRef(context, challengeId);
+    const [storedChallenge, standings, challenges] = await Promise.all([
+      transaction.getDocument(challengeRef),
+      readStandings(context),
+      listOpenChallenges(context, { userId }),
+    ]);
+    if (storedChallenge?.challengerId === userId) return { challengeId };
+    if (storedChallenge) throw new Refusal('not-challenger');
+
+    const { target, reason } = getChallengeEligibility({
+      standings,
+      userId,
+      challenges,
+      timezone: arena.timezone,
+      now,
+    });
+    if (reason) throw new Refusal(reason);
+    if (target.userId !== challengedId) throw new Refusal('not-challenge-target');
+    assertBookableStarts(context, offeredStarts);
+
+    const challenge = createChallenge(
+      {
+        seasonId: standings.season.id,
+        classId: target.classId,
+        challengerId: userId,
+        challengedId,
+        offeredStarts,
+      },
+      now,
+    );
+    transaction.create(challengeRef, challenge);
+    enqueueNotification(context, {
+      userId: challengedId,
+      type: 'challenge-received',
+      params: { challengeId, actorId: userId, deadline: challenge.respondBy },
+    });
+    return { challengeId };
+  },
+};

@@ -1,0 +1,28 @@
+import { FieldValue } from 'firebase-admin/firestore';
+import { getCountedResult, getOpponentId, getOpponentRecordId } from '../../domain/matches.js';
+import { getResultTotals } from '../../domain/points.js';
+import { getArenaCollection } from '../core/documents.js';
+
+/** Adjusts both players' head-to-head totals. Increments need no read, so a post gains no round trip. */
+export function updateOpponentRecords(context, previousMatch, match) {
+  for (const userId of match.playerIds) {
+    const opponentId = getOpponentId(match, userId);
+    const previous = getResultTotals(getCountedResult(previousMatch), userId);
+    const current = getResultTotals(getCountedResult(match), userId);
+    const winDelta = current.wins - previous.wins;
+    const lossDelta = current.losses - previous.losses;
+    if (winDelta === 0 && lossDelta === 0) continue;
+
+    context.transaction.set(
+      getArenaCollection(context, 'opponentRecords').doc(getOpponentRecordId(userId, opponentId)),
+      {
+        userId,
+        opponentId,
+        wins: FieldValue.increment(winDelta),
+        losses: FieldValue.increment(lossDelta),
+        matchCount: FieldValue.increment(winDelta + lossDelta),
+      },
+      { merge: true },
+    );
+  }
+}
