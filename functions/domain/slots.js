@@ -44,6 +44,8 @@ export function findSlot(hours, start) {
 
 export const getSlotId = ({ courtId, start }) => `${courtId}_${start}`;
 
+export const isSameSlot = (first, second) => getSlotId(first) === getSlotId(second);
+
 export const hasStarted = ({ start }, now) => start <= now;
 
 export const hasEnded = ({ end }, now) => end <= now;
@@ -52,15 +54,11 @@ export const rangesOverlap = (first, second) => first.start < second.end && seco
 
 export const compareByStart = (first, second) => first.start - second.start;
 
-/** Returns every date that can have a slot which has not ended: yesterday to the end of the window. */
-export function listLiveDates(timezone, now) {
-  const today = getLocalDate(now, timezone);
-  return Array.from({ length: BOOKING_WINDOW_DAYS + 2 }, (_, index) => addDays(today, index - 1));
-}
-
 /** Returns today plus 14 days, preceded by yesterday while its overnight hours have a slot left. */
 export function listBookableDates(hours, now) {
-  const [yesterday, ...dates] = listLiveDates(hours.timezone, now);
+  const today = getLocalDate(now, hours.timezone);
+  const yesterday = addDays(today, -1);
+  const dates = Array.from({ length: BOOKING_WINDOW_DAYS + 1 }, (_, index) => addDays(today, index));
   const hasOvernightSlot = slotsForDay(hours, yesterday).some((slot) => !hasStarted(slot, now));
   return hasOvernightSlot ? [yesterday, ...dates] : dates;
 }

@@ -1,8 +1,8 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { listBookedSlots } from '../../domain/availability.js';
 import { dropEndedOccurrences } from '../../domain/blocks.js';
-import { getSlotId, hasEnded, listLiveDates } from '../../domain/slots.js';
-import { DAY_MS, parseDate } from '../../domain/time.js';
+import { BOOKING_WINDOW_DAYS, getSlotId, hasEnded } from '../../domain/slots.js';
+import { addDays, DAY_MS, getLocalDate, parseDate } from '../../domain/time.js';
 import { getArenaCollection } from '../core/documents.js';
 
 // Measured from midnight UTC. Covers overnight hours in every timezone.
@@ -26,7 +26,9 @@ export async function readUpcomingBlocks(context) {
 
 /** Reads and locks the day documents. Returns `[{ date, courtId, start, end }]` for bookings not yet ended. */
 export async function readBookedSlots(context) {
-  const dates = listLiveDates(context.arena.timezone, context.now);
+  // One extra day on each side: yesterday's hours can run overnight, and the window advances at midnight.
+  const today = getLocalDate(context.now, context.arena.timezone);
+  const dates = Array.from({ length: BOOKING_WINDOW_DAYS + 3 }, (_, index) => addDays(today, index - 1));
   const days = await context.transaction.getDocuments(dates.map((date) => getDayRef(context, date)));
   return days
     .flatMap((day) => listBookedSlots(day).map((slot) => ({ ...slot, date: day.id })))
