@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { dateSchema, idSchema, nameSchema } from './fields.js';
 import { CURRENT_STANDINGS_ID } from './standings.js';
 import { addDays, getLocalDate } from './time.js';
+import { formatDayAndMonth } from './timeLabels.js';
 
 const DEFAULT_SEASON_DAY_COUNT = 90;
 
@@ -24,4 +25,35 @@ export const getDefaultSeasonDates = (startDate) => ({
 export function getSeasonRefusalReason(season, timezone, now) {
   if (season.status !== 'active') return 'no-active-season';
   return getLocalDate(now, timezone) > season.endDate ? 'season-ended' : null;
+}
+
+/**
+ * Returns what the dates ask of an organizer on `today`, as `{ action, title, message }`, or null.
+ * `action` is 'close', 'start' or 'plan'. `currentSeason` is the season of the current standings.
+ */
+export function getSeasonPrompt(currentSeason, seasons, today) {
+  if (currentSeason.status === 'active') {
+    if (today <= currentSeason.endDate) return null;
+    return {
+      action: 'close',
+      title: `${currentSeason.name} ended on ${formatDayAndMonth(currentSeason.endDate)}`,
+      message: 'Close it, or move its last day so that play can go on.',
+    };
+  }
+
+  const upcomingSeasons = seasons.filter(({ status, endDate }) => status === 'upcoming' && endDate >= today);
+  const dueSeason = upcomingSeasons.find(({ startDate }) => startDate <= today);
+  if (dueSeason) {
+    return {
+      action: 'start',
+      title: `${dueSeason.name} is due to start`,
+      message: 'Start it so that players can challenge and post results.',
+    };
+  }
+  if (upcomingSeasons.length > 0) return null;
+  return {
+    action: 'plan',
+    title: 'No season is running',
+    message: 'Add the next one so that players can challenge and post results.',
+  };
 }

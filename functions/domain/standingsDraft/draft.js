@@ -1,12 +1,25 @@
 import { applyLadderEvent, listClassPositions } from '../ladder.js';
 import { compareOverall } from '../points.js';
-import { listLadder } from '../standings.js';
+import { Refusal } from '../refusal.js';
+import { findClass, findEntry, listLadder } from '../standings.js';
 
 /**
  * A draft accumulates one transaction's changes. Each change replaces `draft.standings`, which is immutable,
  * and adds the ladder events to store to `draft.events` (id → event).
  */
 export const createDraft = (standings) => ({ standings, events: new Map() });
+
+export function requireEntry(draft, userId) {
+  const entry = findEntry(draft.standings, userId);
+  if (!entry) throw new Refusal('player-not-found');
+  return entry;
+}
+
+export function requireClass(draft, classId) {
+  const playerClass = findClass(draft.standings, classId);
+  if (!playerClass) throw new Refusal('class-not-found');
+  return playerClass;
+}
 
 export function updateStandings(draft, fields) {
   draft.standings = { ...draft.standings, ...fields };

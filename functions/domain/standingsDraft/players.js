@@ -1,12 +1,19 @@
 import { EMPTY_TOTALS } from '../points.js';
-import { findEntry } from '../standings.js';
-import { incrementSequence, rankEntries, recordEvent, updateEntry } from './draft.js';
+import {
+  incrementSequence,
+  rankEntries,
+  recordEvent,
+  requireClass,
+  requireEntry,
+  updateEntry,
+} from './draft.js';
 
 const NO_CLASS_FIELDS = { classId: null, ladderIndex: null, classPos: null, classMove: 0 };
 
 /** Moves `userId` to the bottom of `classId`, or out of every ladder if `classId` is null. */
-export function movePlayer(draft, userId, classId) {
-  const entry = findEntry(draft.standings, userId);
+export function setPlayerClass(draft, userId, classId) {
+  const entry = requireEntry(draft, userId);
+  if (classId) requireClass(draft, classId);
   if (entry.classId === classId) return;
   if (entry.classId) recordEvent(draft, { type: 'leave', classId: entry.classId, userId });
   updateEntry(draft, userId, NO_CLASS_FIELDS);
@@ -29,11 +36,11 @@ export function addPlayer(draft, { userId, displayName, classId }) {
     away: null,
   };
   rankEntries(draft, [...draft.standings.entries, entry]);
-  movePlayer(draft, userId, classId);
+  setPlayerClass(draft, userId, classId);
 }
 
 export function removePlayer(draft, userId) {
-  movePlayer(draft, userId, null);
+  setPlayerClass(draft, userId, null);
   const remainingEntries = draft.standings.entries.filter((entry) => entry.userId !== userId);
   rankEntries(draft, remainingEntries);
 }

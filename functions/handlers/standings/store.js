@@ -16,6 +16,10 @@ import { getArenaCollection, toDocument } from '../core/documents.js';
 export const getStandingsRef = (context, standingsId = CURRENT_STANDINGS_ID) =>
   getArenaCollection(context, 'standings').doc(standingsId);
 
+export const getSeasonRef = (context, seasonId) => getArenaCollection(context, 'seasons').doc(seasonId);
+
+export const getArenaDate = ({ now, arena }) => getLocalDate(now, arena.timezone);
+
 const getEventCollection = (context) => getArenaCollection(context, 'ladderEvents');
 
 function writeEvents(context, draft) {
@@ -25,7 +29,7 @@ function writeEvents(context, draft) {
 }
 
 export function writeSeason(context, { id, ...season }) {
-  context.transaction.set(getArenaCollection(context, 'seasons').doc(id), season);
+  context.transaction.set(getSeasonRef(context, id), season);
 }
 
 /** Writes the standings of the new `context.arena`: an active season, and one class that holds `founder`. */
@@ -33,7 +37,7 @@ export function createInitialStandings(context, { founder }) {
   const season = {
     id: randomUUID(),
     name: 'Season 1',
-    ...getDefaultSeasonDates(getLocalDate(context.now, context.arena.timezone)),
+    ...getDefaultSeasonDates(getArenaDate(context)),
     status: 'active',
   };
   const classId = randomUUID();
@@ -65,6 +69,13 @@ export function saveStandingsDraft(context, draft) {
     lastUpdateTime: draft.updateTime,
   });
   writeEvents(context, draft);
+}
+
+/** Loads a draft, passes it to `applyChange`, and saves it. */
+export async function changeStandings(context, applyChange) {
+  const draft = await loadStandingsDraft(context);
+  await applyChange(draft);
+  saveStandingsDraft(context, draft);
 }
 
 async function readResultEvent(context, draft, matchId) {
