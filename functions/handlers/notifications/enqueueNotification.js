@@ -2,17 +2,21 @@ import { DAY_MS } from '../../domain/time.js';
 
 const RETENTION_MS = 7 * DAY_MS;
 
+export const getNotificationCollection = ({ db }) => db.collection('notifications');
+
 /**
  * Writes an event for `userId` in the caller's transaction, so that it is delivered only after a commit.
  * `params` holds ids and numbers, never a person's name.
  */
-export function enqueueNotification({ db, transaction, arena, now }, { userId, type, params }) {
-  transaction.create(db.collection('notifications').doc(), {
+export function enqueueNotification(context, { userId, type, params }) {
+  const { transaction, arena, now } = context;
+  transaction.create(getNotificationCollection(context).doc(), {
     userId,
     arenaId: arena.id,
     type,
     params,
     status: 'pending',
+    leasedUntil: 0,
     createdAt: now,
     expiresAt: now + RETENTION_MS,
   });

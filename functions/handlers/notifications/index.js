@@ -1,1 +1,3 @@
-export const notificationsHandlers = { commands: {}, jobs: {} };
+import { deliverNotification } from './deliverNotification.js';
+
+export const notificationsHandlers = { triggers: { deliverNotification } };
