@@ -13,7 +13,7 @@ export const findFixture = (fixtures, round, slot) =>
 
 const hasResult = ({ status }) => status === 'played' || status === 'disputed';
 
-/** Whether the winner of `fixture` has a result in a later round, which keeps them in the bracket. */
+/** Whether a result in a later round depends on the winner of `fixture`, directly or through byes. */
 function hasLaterResult(fixtures, fixture) {
   const nextFixture = findFixture(fixtures, fixture.round + 1, Math.ceil(fixture.slot / 2));
   if (!nextFixture?.winnerId) return false;
