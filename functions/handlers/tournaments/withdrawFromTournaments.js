@@ -1,0 +1,30 @@
+import { addLeaverToBracket, applyMatchToBracket, findScheduledFixture } from '../../domain/bracket.js';
+import { getOpponentId } from '../../domain/matches.js';
+import { getSeasonRefusalReason } from '../../domain/seasons.js';
+import { removeEntry } from '../../domain/tournaments.js';
+import { recordForfeit } from '../matches/recordResult.js';
+import { getTournamentCollection, saveBracket, toFixtureMatch } from './tournamentDocuments.js';
+
+function forfeitScheduledFixture(context, draft, tournament, userId) {
+  const fixture = findScheduledFixture(tournament, userId);
+  const canPostResults = !getSeasonRefusalReason(draft.standings.season, context.arena.timezone, context.now);
+  if (!fixture || !canPostResults) return tournament;
+  const match = toFixtureMatch(tournament, fixture);
+  return applyMatchToBracket(tournament, recordForfeit(context, draft, match, getOpponentId(match, userId)));
+}
+
+/**
+ * Removes the undrawn entries of the leaver `userId`, and turns their drawn fixtures into walkovers or byes.
+ * The caller saves `draft`. Finished tournaments are included, because a void can reopen them.
+ */
+export async function withdrawFromTournaments(context, draft, userId) {
+  const tournaments = await context.transaction.runQuery(
+    getTournamentCollection(context).where('entrantIds', 'array-contains', userId),
+  );
+  for (const tournament of tournaments) {
+    const updatedTournament = tournament.fixtures.length
+      ? addLeaverToBracket(forfeitScheduledFixture(context, draft, tournament, userId), userId)
+      : removeEntry(tournament, userId);
+    saveBracket(context, tournament, updatedTournament);
+  }
+}
