@@ -1,5 +1,5 @@
 import { firstRound } from './draw.js';
-import { isMatchCounted } from './matches.js';
+import { createFixtureMatch, isMatchCounted } from './matches.js';
 import { Refusal } from './refusal.js';
 
 // `tournament.fixtures` is ordered by round, then slot. Both are numbered from 1.
@@ -118,6 +118,9 @@ export const addLeaverToBracket = (tournament, userId) =>
 /** Returns the fixtures that have a 'scheduled' match document. */
 export const listScheduledFixtures = (tournament) =>
   tournament.status === 'cancelled' ? [] : tournament.fixtures.filter(({ status }) => status === 'scheduled');
+
+export const toFixtureMatch = (tournament, fixture) =>
+  createFixtureMatch({ ...fixture, id: fixture.matchId, tournamentId: tournament.id });
 
 export const isFixturePlayer = ({ playerAId, playerBId }, userId) =>
   playerAId === userId || playerBId === userId;

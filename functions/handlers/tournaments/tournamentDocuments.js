@@ -1,5 +1,4 @@
-import { listScheduledFixtures } from '../../domain/bracket.js';
-import { createFixtureMatch } from '../../domain/matches.js';
+import { listScheduledFixtures, toFixtureMatch } from '../../domain/bracket.js';
 import { Refusal } from '../../domain/refusal.js';
 import { CURRENT_STATUSES, isTournamentCurrent } from '../../domain/tournaments.js';
 import { getArenaCollection, requireArenaDocument } from '../core/documents.js';
@@ -21,9 +20,6 @@ export function requireOpenStatus({ status }) {
 /** Returns the tournaments limited to `classId` that are neither finished nor cancelled. */
 export const findTournamentsOfClass = (context, classId) =>
   context.transaction.runQuery(getCurrentTournamentsQuery(context).where('classId', '==', classId));
-
-export const toFixtureMatch = (tournament, fixture) =>
-  createFixtureMatch({ ...fixture, id: fixture.matchId, tournamentId: tournament.id });
 
 /** Writes `tournament` with the derived fields that queries use. */
 export function saveTournament(context, tournament) {

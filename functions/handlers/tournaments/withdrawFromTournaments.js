@@ -1,9 +1,14 @@
-import { addLeaverToBracket, applyMatchToBracket, findScheduledFixture } from '../../domain/bracket.js';
+import {
+  addLeaverToBracket,
+  applyMatchToBracket,
+  findScheduledFixture,
+  toFixtureMatch,
+} from '../../domain/bracket.js';
 import { getOpponentId } from '../../domain/matches.js';
 import { getSeasonRefusalReason } from '../../domain/seasons.js';
 import { removeEntry } from '../../domain/tournaments.js';
 import { recordForfeit } from '../matches/recordResult.js';
-import { getTournamentCollection, saveBracket, toFixtureMatch } from './tournamentDocuments.js';
+import { getTournamentCollection, saveBracket } from './tournamentDocuments.js';
 
 function forfeitScheduledFixture(context, draft, tournament, userId) {
   const fixture = findScheduledFixture(tournament, userId);
