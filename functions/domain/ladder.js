@@ -19,12 +19,15 @@ function applyPlacements(ladder, placements) {
   return nextLadder;
 }
 
-function swapWinningChallenger(ladder, result) {
-  if (!result || result.winnerId !== result.challengerId) return ladder;
-  const winnerIndex = findPlayerIndex(ladder, result.winnerId);
-  const loserIndex = findPlayerIndex(ladder, result.loserId);
-  if (winnerIndex < loserIndex) return ladder;
+function locateResult(ladder, { winnerId, loserId, challengerId }) {
+  const winnerIndex = findPlayerIndex(ladder, winnerId);
+  const loserIndex = findPlayerIndex(ladder, loserId);
+  return { winnerIndex, loserIndex, isSwap: winnerId === challengerId && winnerIndex > loserIndex };
+}
 
+function swapWinningChallenger(ladder, result) {
+  const { winnerIndex, loserIndex, isSwap } = locateResult(ladder, result);
+  if (!isSwap) return ladder;
   const nextLadder = [...ladder];
   nextLadder[loserIndex] = ladder[winnerIndex];
   nextLadder[winnerIndex] = ladder[loserIndex];
@@ -39,7 +42,7 @@ const REDUCERS = {
   back: (ladder, { userId, isDemoted }) =>
     isDemoted ? appendPlayer(omitPlayer(ladder, userId), userId, false) : setAwayFlag(ladder, userId, false),
   arrange: (ladder, { placements }) => applyPlacements(ladder, placements),
-  result: (ladder, { result }) => swapWinningChallenger(ladder, result),
+  result: (ladder, { result }) => (result ? swapWinningChallenger(ladder, result) : ladder),
 };
 
 export const applyLadderEvent = (ladder, event) => REDUCERS[event.type](ladder, event);
@@ -52,14 +55,14 @@ export function listClassPositions(ladder) {
 
 /** Returns `{ [userId]: { fromClassPos, toClassPos } }` for both players of `result`. */
 export function getLadderMoves(ladder, result) {
-  const nextLadder = swapWinningChallenger(ladder, result);
-  const positions = listClassPositions(ladder);
-  const nextPositions = listClassPositions(nextLadder);
-  const getMove = (userId) => ({
-    fromClassPos: positions[findPlayerIndex(ladder, userId)],
-    toClassPos: nextPositions[findPlayerIndex(nextLadder, userId)],
-  });
-  return { [result.winnerId]: getMove(result.winnerId), [result.loserId]: getMove(result.loserId) };
+  const { winnerIndex, loserIndex, isSwap } = locateResult(ladder, result);
+  const classPositions = listClassPositions(ladder);
+  const winnerPos = classPositions[winnerIndex];
+  const loserPos = classPositions[loserIndex];
+  return {
+    [result.winnerId]: { fromClassPos: winnerPos, toClassPos: isSwap ? loserPos : winnerPos },
+    [result.loserId]: { fromClassPos: loserPos, toClassPos: isSwap ? winnerPos : loserPos },
+  };
 }
 
 /** Replays one class's `events` of one season. Returns its ladder, and the moves of each counted result. */

@@ -61,6 +61,7 @@ export function setLadder(draft, ladder) {
     const ladderIndex = indexByUserId.get(entry.userId);
     if (ladderIndex === undefined) return entry;
     const classPos = classPositions[ladderIndex];
+    if (ladderIndex === entry.ladderIndex && classPos === entry.classPos) return entry;
     const classMove =
       classPos === entry.classPos ? entry.classMove : countPositionsGained(entry.classPos, classPos);
     return { ...entry, ladderIndex, classPos, classMove };
