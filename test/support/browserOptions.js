@@ -1,0 +1,12 @@
+import { findChromium } from '../emulator/prerequisites.js';
+
+export const PHONE_VIEWPORT = { width: 390, height: 844 };
+
+export const getLaunchOptions = () => ({
+  executablePath: findChromium(),
+  // Firestore's client calls a Google address after a transport error, so only loopback names resolve.
+  args: [
+    '--disable-background-networking',
+    '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+  ],
+});
