@@ -68,6 +68,7 @@ service cloud.firestore {
 
       // A challenge names its players' bookings, which other members must not see.
       match /challenges/{challengeId} {
+        allow get: if isMember(arenaId) && resource == null;
         allow read: if isOrganizer(arenaId) || (isMember(arenaId) && request.auth.uid in resource.data.playerIds);
       }
 
