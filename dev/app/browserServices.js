@@ -1,0 +1,31 @@
+import { createNavigationContainerRef } from '@react-navigation/native';
+import { browserSessionPersistence } from 'firebase/auth';
+import { createBrowserSecureStore } from './browserSecureStore.js';
+import { signInAsUser } from './demoSignIn.js';
+import { createEmulatorServices } from './emulatorServices.js';
+
+// Each screen has an address, such as /MatchDetail?matchId=…, and the browser's back button works.
+const navigationProps = {
+  ref: createNavigationContainerRef(),
+  linking: { prefixes: [], config: { initialRouteName: 'Tabs' } },
+  documentTitle: { enabled: false },
+};
+
+/** Signs in as the user in the address's `signInAs` parameter, and removes the parameter. */
+async function consumeSignInParameter(firebase) {
+  const url = new URL(window.location.href);
+  const userId = url.searchParams.get('signInAs');
+  if (!userId) return;
+  await signInAsUser(firebase, userId);
+  url.searchParams.delete('signInAs');
+  window.history.replaceState(null, '', url);
+}
+
+export async function createBrowserServices() {
+  const secureStore = createBrowserSecureStore();
+  const services = createEmulatorServices(window.location.href, browserSessionPersistence);
+  await consumeSignInParameter(services.firebase);
+  // Lets a test change screens without the cost of a page load.
+  window.navigationRef = navigationProps.ref;
+  return { ...services, secureStore, navigationProps };
+}
