@@ -16,10 +16,11 @@ export const seasonDetailsSchema = z
     message: 'The last day can’t be before the first day.',
   });
 
-export const getDefaultSeasonDates = (startDate) => ({
-  startDate,
-  endDate: addDays(startDate, DEFAULT_SEASON_DAY_COUNT),
-});
+/** Returns default dates for a season that follows all of `seasons` and starts no earlier than `today`. */
+export function getNextSeasonDates(seasons, today) {
+  const startDate = [today, ...seasons.map(({ endDate }) => addDays(endDate, 1))].sort().at(-1);
+  return { startDate, endDate: addDays(startDate, DEFAULT_SEASON_DAY_COUNT) };
+}
 
 /** Returns the reason why `season` accepts no results or challenges at `now`, or null if it does. */
 export function getSeasonRefusalReason(season, timezone, now) {

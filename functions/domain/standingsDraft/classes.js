@@ -1,8 +1,12 @@
+import { z } from 'zod';
+import { nameSchema } from '../fields.js';
 import { MAX_CLASS_COUNT } from '../limits.js';
 import { hasSameItems } from '../lists.js';
 import { Refusal } from '../refusal.js';
 import { findClass, listLadder } from '../standings.js';
 import { requireClass, updateStandings } from './draft.js';
+
+export const classDetailsSchema = z.object({ name: nameSchema });
 
 function setClasses(draft, classes) {
   updateStandings(draft, { classes: classes.map(({ id, name }, index) => ({ id, name, order: index + 1 })) });

@@ -1,7 +1,7 @@
 import { EMPTY_TOTALS } from '../points.js';
 import { Refusal } from '../refusal.js';
 import { endAbsences } from './away.js';
-import { getLadder, rankEntries, recordEvent, updateStandings } from './draft.js';
+import { createDraft, getLadder, rankEntries, recordEvent, updateStandings } from './draft.js';
 
 const resetEntry = (entry, today) => ({
   ...entry,
@@ -33,4 +33,10 @@ export function finishSeason(draft, today) {
   endAbsences(draft, awayEntries, today);
   const endDate = today < season.endDate ? today : season.endDate;
   updateStandings(draft, { season: { ...season, endDate, status: 'closed' } });
+}
+
+export function previewFinalStandings(standings, today) {
+  const draft = createDraft(standings);
+  finishSeason(draft, today);
+  return draft.standings;
 }

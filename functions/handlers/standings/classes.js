@@ -1,15 +1,20 @@
 import { z } from 'zod';
-import { idSchema, nameSchema } from '../../domain/fields.js';
+import { idSchema } from '../../domain/fields.js';
 import { MAX_CLASS_COUNT } from '../../domain/limits.js';
 import { Refusal } from '../../domain/refusal.js';
 import { findClass } from '../../domain/standings.js';
-import { removeClass, setClassOrder, upsertClass } from '../../domain/standingsDraft/classes.js';
+import {
+  classDetailsSchema,
+  removeClass,
+  setClassOrder,
+  upsertClass,
+} from '../../domain/standingsDraft/classes.js';
 import { findTournamentsOfClass } from '../tournaments/tournamentDocuments.js';
 import { changeStandings } from './store.js';
 
 export const saveClass = {
   access: 'organizer',
-  input: z.object({ classId: idSchema, name: nameSchema }),
+  input: classDetailsSchema.extend({ classId: idSchema }),
   run: (context, { classId, name }) =>
     changeStandings(context, (draft) => upsertClass(draft, { id: classId, name })),
 };

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { Refusal } from '../../domain/refusal.js';
-import { getDefaultSeasonDates } from '../../domain/seasons.js';
+import { getNextSeasonDates } from '../../domain/seasons.js';
 import {
   createStandings,
   CURRENT_STANDINGS_ID,
@@ -37,7 +37,7 @@ export function createInitialStandings(context, { founder }) {
   const season = {
     id: randomUUID(),
     name: 'Season 1',
-    ...getDefaultSeasonDates(getArenaDate(context)),
+    ...getNextSeasonDates([], getArenaDate(context)),
     status: 'active',
   };
   const classId = randomUUID();

@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { LineChart } from 'react-native-gifted-charts';
+import { FONT_FAMILIES } from '../../constants/fonts.js';
+import { palette } from '../../constants/palette.js';
+import { TREND_SECTION_COUNT } from '../../utils/seasonTrend.js';
+import { AppText } from '../AppText.jsx';
+
+const PLOT_HEIGHT = 120;
+const CHART_HEIGHT = 190;
+const AXIS_LABEL_WIDTH = 44;
+const POINT_LABEL_WIDTH = 56;
+const MIN_POINT_SPACING = 68;
+const AXIS_TEXT_STYLE = { color: palette.gray[500], fontFamily: FONT_FAMILIES.regular, fontSize: 12 };
+
+const toChartPoint = ({ seasonName, value, label }) => ({
+  value,
+  label: seasonName,
+  dataPointLabelComponent: () => (
+    <AppText weight="bold" tone="green" allowFontScaling={false} style={{ textAlign: 'center' }}>
+      {label}
+    </AppText>
+  ),
+});
+
+/** Plots `series` from `createTrendSeries`. It scrolls horizontally when the seasons do not fit. */
+export function TrendChart({ title, series: { points, maxValue, formatValue } }) {
+  const [width, setWidth] = useState(0);
+  const plotWidth = width - AXIS_LABEL_WIDTH;
+  const spacing = Math.max(MIN_POINT_SPACING, plotWidth / points.length);
+  const description = points.map(({ seasonName, label }) => `${seasonName} ${label}`).join(', ');
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${title}: ${description}`}
+      style={{ minHeight: CHART_HEIGHT }}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
+      {width > 0 && (
+        <LineChart
+          data={points.map(toChartPoint)}
+          width={plotWidth}
+          height={PLOT_HEIGHT}
+          overflowTop={24}
+          maxValue={maxValue}
+          noOfSections={TREND_SECTION_COUNT}
+          formatYLabel={(label) => formatValue(Number(label))}
+          spacing={spacing}
+          initialSpacing={spacing / 2}
+          endSpacing={0}
+          scrollToEnd={spacing * points.length > plotWidth}
+          scrollAnimation={false}
+          color={palette.green[700]}
+          thickness={3}
+          dataPointsColor={palette.green[800]}
+          dataPointsRadius={5}
+          dataPointLabelWidth={POINT_LABEL_WIDTH}
+          dataPointLabelShiftY={-18}
+          rulesColor={palette.gray[200]}
+          xAxisColor={palette.gray[300]}
+          xAxisLabelTextStyle={AXIS_TEXT_STYLE}
+          xAxisTextNumberOfLines={2}
+          yAxisThickness={0}
+          yAxisLabelWidth={AXIS_LABEL_WIDTH}
+          yAxisTextStyle={AXIS_TEXT_STYLE}
+        />
+      )}
+    </View>
+  );
+}

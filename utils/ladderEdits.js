@@ -1,0 +1,13 @@
+import { hasSameOrder } from '../functions/domain/lists.js';
+
+/**
+ * Applies an unsaved `edit`, which is `{ userIds, baseUserIds }` or null, to the live ladder `liveUserIds`.
+ * Players who left are dropped and new ones are appended. `isStale` is true if the ladder changed since the edit began.
+ */
+export function mergeLadderEdit(edit, liveUserIds) {
+  if (!edit) return { userIds: liveUserIds, isDirty: false, isStale: false };
+  const liveIds = new Set(liveUserIds);
+  const userIds = [...new Set([...edit.userIds, ...liveUserIds])].filter((userId) => liveIds.has(userId));
+  const isDirty = !hasSameOrder(userIds, liveUserIds);
+  return { userIds, isDirty, isStale: isDirty && !hasSameOrder(edit.baseUserIds, liveUserIds) };
+}
