@@ -56,3 +56,9 @@ export const findCell = (rows, { courtId, start }) =>
 /** Returns the cell of the first free court at `start`, in the arena's court order, or null. */
 export const findFreeCell = (rows, start) =>
   listCellsAt(rows, start).find(({ state }) => state === 'free') ?? null;
+
+/** As `findFreeCell`, but never the court of `takenSlot`, whose booking `rows` may not have yet. */
+export const findAlternativeCell = (rows, takenSlot) =>
+  listCellsAt(rows, takenSlot.start).find(
+    ({ state, courtId }) => state === 'free' && courtId !== takenSlot.courtId,
+  ) ?? null;

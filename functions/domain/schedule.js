@@ -66,3 +66,11 @@ export const findCourt = (arena, courtId) => arena.courts.find(({ id }) => id ==
 export const listActiveCourts = (arena) => arena.courts.filter(({ active }) => active);
 
 export const getCourtName = (arena, courtId) => findCourt(arena, courtId)?.name ?? 'Former court';
+
+/** Returns 'Court n' for the first n above the court count that no court is named after. */
+export function suggestCourtName({ courts }) {
+  const nameKeys = new Set(courts.map(({ name }) => toSearchKey(name)));
+  let courtNumber = courts.length + 1;
+  while (nameKeys.has(`court ${courtNumber}`)) courtNumber += 1;
+  return `Court ${courtNumber}`;
+}

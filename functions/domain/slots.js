@@ -54,13 +54,15 @@ export const rangesOverlap = (first, second) => first.start < second.end && seco
 
 export const compareByStart = (first, second) => first.start - second.start;
 
+export const hasSlotLeft = (hours, date, now) =>
+  slotsForDay(hours, date).some((slot) => !hasStarted(slot, now));
+
 /** Returns today plus 14 days, preceded by yesterday while its overnight hours have a slot left. */
 export function listBookableDates(hours, now) {
   const today = getLocalDate(now, hours.timezone);
   const yesterday = addDays(today, -1);
   const dates = Array.from({ length: BOOKING_WINDOW_DAYS + 1 }, (_, index) => addDays(today, index));
-  const hasOvernightSlot = slotsForDay(hours, yesterday).some((slot) => !hasStarted(slot, now));
-  return hasOvernightSlot ? [yesterday, ...dates] : dates;
+  return hasSlotLeft(hours, yesterday, now) ? [yesterday, ...dates] : dates;
 }
 
 /** Returns why no court can be booked for `slot`, a result of `findSlot`, or null. */

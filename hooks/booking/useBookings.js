@@ -1,0 +1,41 @@
+import { useMember } from '../../context/AccountContext.js';
+import {
+  getAllowanceSource,
+  getBookingHistorySource,
+  getSlotBookingSource,
+} from '../../firebase/bookingSources.js';
+import { listHeldBookings, listUpcomingBookings, listWatches } from '../../functions/domain/allowance.js';
+import { useLiveQuery } from '../useLiveQuery.js';
+import { useNow } from '../useNow.js';
+import { usePagedQuery } from '../usePagedQuery.js';
+
+export function useAllowance() {
+  const { arenaId, userId } = useMember();
+  return useLiveQuery(getAllowanceSource(arenaId, userId), { isPinned: true });
+}
+
+/** `data` is `{ upcomingBookings, heldBookings, watches }`. A booking in progress is upcoming but not held. */
+export function useOwnBookings() {
+  const query = useAllowance();
+  const now = useNow();
+  if (query.data === undefined) return query;
+  const data = {
+    upcomingBookings: listUpcomingBookings(query.data, now),
+    heldBookings: listHeldBookings(query.data, now),
+    watches: listWatches(query.data, now),
+  };
+  return { ...query, data };
+}
+
+/** The user's bookings of every status, latest slot first. */
+export function useBookingHistory() {
+  const { arenaId, userId } = useMember();
+  return usePagedQuery(getBookingHistorySource(arenaId, userId), { isPinned: true });
+}
+
+/** `data` is the active booking of `slot` for an organizer, and null for anyone else. */
+export function useSlotBooking(slot) {
+  const { arenaId, isOrganizer } = useMember();
+  const query = useLiveQuery(isOrganizer ? getSlotBookingSource(arenaId, slot) : null);
+  return { ...query, data: query.data && (query.data[0] ?? null) };
+}
