@@ -5,7 +5,7 @@ import {
   getMembershipSource,
   getProfileSource,
 } from '../firebase/accountSources.js';
-import { decodeStandings } from '../functions/domain/standings.js';
+import { decodeStandings, findEntry } from '../functions/domain/standings.js';
 import { FORMER_PLAYER_NAME } from '../functions/domain/text.js';
 import { useCacheEviction } from './useCacheEviction.js';
 import { useLiveQuery } from './useLiveQuery.js';
@@ -46,7 +46,8 @@ export function useAccountData(userId) {
       queries: [profileQuery, membershipQuery],
       memberQueries,
     };
-    if (!arena || !standings) return { account, member: null };
+    // On a removal, the standings can arrive before the membership does.
+    if (!arena || !standings || !findEntry(standings, userId)) return { account, member: null };
     return {
       account,
       member: {
