@@ -5,6 +5,7 @@ import { IsOfflineContext } from '../context/ConnectivityContext.js';
 import { useAccountData } from '../hooks/useAccountData.js';
 import { useOfflineDetection } from '../hooks/useOfflineDetection.js';
 import { RootNavigator } from './navigation/RootNavigator.jsx';
+import { NotificationListener } from './NotificationListener.jsx';
 
 const NEW_USER_STATE = { routes: [{ name: 'Tabs' }, { name: 'ArenaFinder' }] };
 
@@ -36,7 +37,9 @@ export function SignedInApp({ userId }) {
             <RootNavigator
               accessLevels={getAccessLevels(account)}
               initialState={isNewUser ? NEW_USER_STATE : undefined}
-            />
+            >
+              <NotificationListener />
+            </RootNavigator>
           )}
         </MemberContext>
       </AccountContext>
