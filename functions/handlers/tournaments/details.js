@@ -27,7 +27,7 @@ async function requireValidClass(context, tournament) {
   if (!tournament.classId) return;
   const standings = await readStandings(context);
   if (!findClass(standings, tournament.classId)) throw new Refusal('class-not-found');
-  const isEligible = ({ userId }) => isClassEligible(tournament, findEntry(standings, userId).classId);
+  const isEligible = ({ userId }) => isClassEligible(tournament, findEntry(standings, userId)?.classId);
   if (!tournament.entries.every(isEligible)) throw new Refusal('entrants-outside-class');
 }
 

@@ -1,7 +1,7 @@
 import { listScheduledFixtures, toFixtureMatch } from '../../domain/bracket.js';
 import { Refusal } from '../../domain/refusal.js';
 import { CURRENT_STATUSES, isTournamentCurrent } from '../../domain/tournaments.js';
-import { getArenaCollection, requireArenaDocument } from '../core/documents.js';
+import { getArenaCollection, toDocument } from '../core/documents.js';
 import { getMatchRef, saveMatch } from '../matches/matchDocuments.js';
 
 export const getTournamentCollection = (context) => getArenaCollection(context, 'tournaments');
@@ -9,8 +9,12 @@ export const getTournamentCollection = (context) => getArenaCollection(context, 
 export const getCurrentTournamentsQuery = (context) =>
   getTournamentCollection(context).where('status', 'in', CURRENT_STATUSES);
 
-export const requireTournament = (context, tournamentId) =>
-  requireArenaDocument(context, 'tournaments', tournamentId);
+/** Takes no lock, which would deadlock simultaneous entries. `saveTournament` detects a concurrent change. */
+export async function requireTournament(context, tournamentId) {
+  const snapshot = await getTournamentCollection(context).doc(tournamentId).get();
+  if (!snapshot.exists) throw new Refusal('not-found');
+  return { ...toDocument(snapshot), updateTime: snapshot.updateTime };
+}
 
 export function requireOpenStatus({ status }) {
   if (status === 'cancelled') throw new Refusal('tournament-cancelled');
@@ -22,13 +26,16 @@ export const findTournamentsOfClass = (context, classId) =>
   context.transaction.runQuery(getCurrentTournamentsQuery(context).where('classId', '==', classId));
 
 /** Writes `tournament` with the derived fields that queries use. */
-export function saveTournament(context, tournament) {
-  const { id, ...fields } = tournament;
-  context.transaction.set(getTournamentCollection(context).doc(id), {
-    ...fields,
+export function saveTournament(context, { id, updateTime, ...tournament }) {
+  const tournamentRef = getTournamentCollection(context).doc(id);
+  const fields = {
+    ...tournament,
     entrantIds: tournament.entries.map(({ userId }) => userId),
     endedAt: isTournamentCurrent(tournament) ? null : (tournament.endedAt ?? context.now),
-  });
+  };
+  // A new tournament, or one read under a lock, has no `updateTime`.
+  if (updateTime) context.transaction.update(tournamentRef, fields, { lastUpdateTime: updateTime });
+  else context.transaction.set(tournamentRef, fields);
 }
 
 /** Writes `tournament`, and creates or deletes the scheduled matches that differ from `storedTournament`. */
