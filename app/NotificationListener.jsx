@@ -9,7 +9,11 @@ const DESTINATIONS = {
   results: ({ matchId }) => ['MatchDetail', { matchId }],
   disputes: ({ matchId }) => ['MatchDetail', { matchId }],
   bookings: () => ['MyBookings'],
-  watches: ({ date }) => ['Tabs', { screen: 'Book', params: { date } }, { pop: true }],
+  watches: ({ date, courtId, start }) => [
+    'Tabs',
+    { screen: 'Book', params: { date, courtId, start: String(start) } },
+    { pop: true },
+  ],
 };
 
 /** Shows each notice as a toast that opens its screen. Mount it inside the navigation container. */
