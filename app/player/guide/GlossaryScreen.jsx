@@ -1,0 +1,60 @@
+import { useCallback, useRef, useState } from 'react';
+import { AnswerCard } from '../../../components/guide/AnswerCard.jsx';
+import { LetterIndex } from '../../../components/guide/LetterIndex.jsx';
+import { Page } from '../../../components/Page.jsx';
+import { PageList } from '../../../components/PageList.jsx';
+import { Section } from '../../../components/Section.jsx';
+import { useOpenArticle } from '../../../hooks/guide/useOpenArticle.js';
+import { listSectionArticles } from '../../../utils/guide/articles.js';
+import { GLOSSARY_LETTERS, GLOSSARY_ROWS } from '../../../utils/guide/glossaryIndex.js';
+
+const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 50 };
+
+function GlossaryRow({ row }) {
+  const openArticle = useOpenArticle();
+  return row.article ? (
+    <AnswerCard article={row.article} onOpen={openArticle} />
+  ) : (
+    <Section title={row.letter} />
+  );
+}
+
+const renderRow = ({ item }) => <GlossaryRow row={item} />;
+const getRowType = (row) => (row.article ? 'entry' : 'heading');
+
+export function GlossaryScreen() {
+  const listRef = useRef(null);
+  const [activeLetter, setActiveLetter] = useState(GLOSSARY_LETTERS[0]);
+
+  // A letter stays active while it is visible, because the last ones cannot scroll to the top.
+  const updateActiveLetter = useCallback(({ viewableItems }) => {
+    const visibleLetters = viewableItems.map(({ item }) => item.letter);
+    setActiveLetter((letter) => (visibleLetters.includes(letter) ? letter : (visibleLetters[0] ?? letter)));
+  }, []);
+
+  async function scrollToLetter(letter) {
+    const index = GLOSSARY_ROWS.findIndex((row) => row.letter === letter);
+    await listRef.current.scrollToIndex({ index, animated: false });
+    setActiveLetter(letter);
+  }
+
+  return (
+    <Page
+      eyebrow={`Guide · ${listSectionArticles('glossary').length} terms`}
+      title="Glossary"
+      isScrollable={false}
+      headerContent={
+        <LetterIndex letters={GLOSSARY_LETTERS} activeLetter={activeLetter} onSelect={scrollToLetter} />
+      }
+    >
+      <PageList
+        ref={listRef}
+        data={GLOSSARY_ROWS}
+        renderItem={renderRow}
+        getItemType={getRowType}
+        viewabilityConfig={VIEWABILITY_CONFIG}
+        onViewableItemsChanged={updateActiveLetter}
+      />
+    </Page>
+  );
+}
