@@ -1,4 +1,4 @@
-import { ARTICLES, findArticle } from './articles.js';
+import { ARTICLES } from './articles.js';
 import { createSearchIndex } from './searchIndex.js';
 import { parseQuery } from './searchQuery.js';
 import { splitWords, toTokens } from './searchTokens.js';
@@ -36,10 +36,7 @@ export function searchGuide(text) {
   const queryKeys = createKeys(query.words);
   const results = index
     .scoreArticles(query)
-    .map(({ articleId, score }) => {
-      const article = findArticle(articleId);
-      return { article, score: score * getWeight(queryKeys, article) };
-    })
+    .map(({ article, score }) => ({ article, score: score * getWeight(queryKeys, article) }))
     .sort((first, second) => second.score - first.score);
   const bestArticles = results
     .filter(({ score }) => score >= results[0].score * MIN_SCORE_RATIO)

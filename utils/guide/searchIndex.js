@@ -2,35 +2,38 @@ import MiniSearch from 'minisearch';
 import { COMMON_WORDS, isTopicToken, splitWords, toTokens } from './searchTokens.js';
 import { createVocabulary } from './vocabulary.js';
 
-const listPhrases = ({ title, terms, ruleNumbers = [] }) => [
-  title,
-  ...terms,
-  ...ruleNumbers.map((ruleNumber) => `rule ${ruleNumber}`),
-];
-
-/** Indexes `documents` of `{ articleId, tokens }`, whose tokens are already normalized and stemmed. */
-function createTokenIndex(documents) {
-  const index = new MiniSearch({
-    fields: ['text'],
-    storeFields: ['articleId'],
-    tokenize: (text) => text.split(' '),
-  });
-  index.addAll(documents.map(({ articleId, tokens }, id) => ({ id, articleId, text: tokens.join(' ') })));
-  return index;
+/** Returns the searchable phrases of `article`, each as `{ article, words, tokens }`. */
+function listPhrases(article) {
+  const { title, terms, ruleNumbers = [] } = article;
+  return [title, ...terms, ...ruleNumbers.map((ruleNumber) => `rule ${ruleNumber}`)]
+    .map(splitWords)
+    .map((words) => ({ article, words, tokens: toTokens(words) }));
 }
 
-/** Returns a Map from the id of each matching article to the score of its best document in `index`. */
-function findBestScores(index, { words, weights }) {
-  const hasTopic = toTokens(words).some(isTopicToken);
-  const results = index.search([...weights.keys()].join(' '), {
-    boostTerm: (token) => weights.get(token),
-    filter: ({ terms }) => !hasTopic || terms.some(isTopicToken),
-  });
-  const scores = new Map();
-  for (const { articleId, score } of results) {
-    scores.set(articleId, Math.max(score, scores.get(articleId) ?? 0));
-  }
-  return scores;
+const mergePhrases = (phrases) => ({
+  article: phrases[0].article,
+  tokens: phrases.flatMap(({ tokens }) => tokens),
+});
+
+/** Indexes `documents`. Returns a function from a query to a Map of each article's best document score. */
+function createScorer(documents) {
+  // Results are resolved by array index, because `storeFields` makes a search several times slower.
+  const index = new MiniSearch({ fields: ['text'], tokenize: (text) => text.split(' ') });
+  index.addAll(documents.map(({ tokens }, id) => ({ id, text: tokens.join(' ') })));
+
+  return ({ words, weights }) => {
+    const hasTopic = toTokens(words).some(isTopicToken);
+    const results = index.search([...weights.keys()].join(' '), {
+      boostTerm: (token) => weights.get(token),
+      filter: ({ terms }) => !hasTopic || terms.some(isTopicToken),
+    });
+    const scores = new Map();
+    for (const { id, score } of results) {
+      const { article } = documents[id];
+      scores.set(article, Math.max(score, scores.get(article) ?? 0));
+    }
+    return scores;
+  };
 }
 
 /**
@@ -38,28 +41,20 @@ function findBestScores(index, { words, weights }) {
  * ("serve hits my partner"); one document per article rewards words spread over several of its phrases.
  */
 export function createSearchIndex(articles) {
-  const words = [...COMMON_WORDS];
-  const phraseDocuments = [];
-  const articleDocuments = [];
-  for (const article of articles) {
-    const articleId = article.id;
-    const wordsByPhrase = listPhrases(article).map(splitWords);
-    const tokensByPhrase = wordsByPhrase.map(toTokens);
-    words.push(...wordsByPhrase.flat());
-    phraseDocuments.push(...tokensByPhrase.map((tokens) => ({ articleId, tokens })));
-    articleDocuments.push({ articleId, tokens: tokensByPhrase.flat() });
-  }
-  const phraseIndex = createTokenIndex(phraseDocuments);
-  const articleIndex = createTokenIndex(articleDocuments);
+  const phrasesByArticle = articles.map(listPhrases);
+  const phrases = phrasesByArticle.flat();
+  const scoreByPhrase = createScorer(phrases);
+  const scoreByArticle = createScorer(phrasesByArticle.map(mergePhrases));
+  const vocabulary = createVocabulary([...COMMON_WORDS, ...phrases.flatMap(({ words }) => words)]);
 
-  /** Returns `{ articleId, score }` for each article that matches `query`, a result of parseQuery. */
+  /** Returns `{ article, score }` for each article that matches `query`, a result of parseQuery. */
   function scoreArticles(query) {
-    const articleScores = findBestScores(articleIndex, query);
-    return [...findBestScores(phraseIndex, query)].map(([articleId, phraseScore]) => ({
-      articleId,
-      score: phraseScore + articleScores.get(articleId),
+    const articleScores = scoreByArticle(query);
+    return [...scoreByPhrase(query)].map(([article, phraseScore]) => ({
+      article,
+      score: phraseScore + articleScores.get(article),
     }));
   }
 
-  return { vocabulary: createVocabulary(words), scoreArticles };
+  return { vocabulary, scoreArticles };
 }

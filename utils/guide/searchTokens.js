@@ -16,11 +16,9 @@ export const COMMON_WORDS = [
   ...Object.values(searchWords.synonyms).flat(),
 ];
 
-/** Splits `text` into lowercase words. A set score, typed as "7–6", "7/6" or "7 6", becomes the word "7:6". */
+/** Splits `text` into lowercase words. A pair of digits, as in "7–6", "7 6" or "4.0", is one word. */
 export const splitWords = (text) =>
-  toSearchKey(text)
-    .replace(/\b(\d)[ /](\d)\b/g, '$1:$2')
-    .match(/\d:\d|[a-z\d]+/g) ?? [];
+  toSearchKey(text.replace(/\b(\d)[-–/. ](\d)\b/g, '$1:$2')).match(/\d:\d|[a-z\d]+/g) ?? [];
 
 /** Returns the token that `word` shares with its synonyms and inflections, or null for an ignored word. */
 export function toToken(word) {
