@@ -33,6 +33,7 @@ export const {
   tournaments,
   expireChallenges,
   confirmMatches,
+  returnAwayPlayers,
   deleteExpiredDocuments,
   deliverNotification,
   syncDisplayName,

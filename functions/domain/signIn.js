@@ -6,8 +6,6 @@ export const CODE_LENGTH = 6;
 export const CODE_LIFETIME_MINUTES = 10;
 export const MAX_WRONG_TRY_COUNT = 5;
 
-export const PROVIDER_LABELS = { apple: 'Apple', google: 'Google' };
-
 const MAX_EMAIL_LENGTH = 254;
 const INVALID_EMAIL_MESSAGE = 'Enter a full e-mail address, like ana@example.com.';
 

@@ -39,9 +39,10 @@ export const issueEmailCode = {
   access: 'public',
   input: z.object({ email: emailSchema, requestId: z.uuid() }),
   async run(context, { email, requestId }) {
-    await enforceNetworkLimit(context);
     const codeRef = getEmailCodeRef(context, email);
-    if ((await codeRef.get()).get('requestId') === requestId) return null;
+    const previousCode = (await codeRef.get()).data();
+    if (previousCode?.requestId === requestId && previousCode.expiresAt > context.now) return null;
+    await enforceNetworkLimit(context);
     await enforceAddressLimits(context, email);
 
     // Sent before it is stored, so that a failed send leaves the previous code valid.
