@@ -4,6 +4,7 @@ import { connectFunctionsEmulator } from 'firebase/functions';
 import { createFirebaseClient } from '../../firebase/client.js';
 import { getPorts, PROJECT_ID } from '../ports.js';
 import { createFirestoreNotifier } from './firestoreNotifier.js';
+import { SignInPanel } from './SignInPanel.jsx';
 
 /** Returns the services that the browser and the phone share. `appUrl` is the address that served the app. */
 export function createEmulatorServices(appUrl, persistence) {
@@ -20,5 +21,5 @@ export function createEmulatorServices(appUrl, persistence) {
   connectAuthEmulator(firebase.auth, `http://${hostname}:${ports.auth}`, { disableWarnings: true });
   connectFirestoreEmulator(firebase.db, hostname, ports.firestore);
   connectFunctionsEmulator(firebase.functions, hostname, ports.functions);
-  return { settings, firebase, notifier: createFirestoreNotifier({ firebase }) };
+  return { settings, firebase, notifier: createFirestoreNotifier({ firebase }), SignInPanel };
 }
