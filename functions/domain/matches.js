@@ -14,6 +14,9 @@ export const COUNTED_STATUSES = ['posted', 'confirmed'];
 /** Statuses of a match that has a result, counted or not. A friendly has one only after it is agreed. */
 export const RESULT_STATUSES = [...COUNTED_STATUSES, 'disputed', 'void'];
 
+/** Statuses of a friendly that prevents another between the same pair. */
+export const BLOCKING_FRIENDLY_STATUSES = ['proposed', 'confirmed'];
+
 /** Stored status → the field that holds its deadline, and the status after that deadline. */
 export const MATCH_DEADLINES = {
   posted: { field: 'disputeBy', nextStatus: 'confirmed' },
@@ -33,6 +36,9 @@ export const getOpponentId = ({ playerIds }, userId) => playerIds.find((playerId
 export const getSide = (match, userId) => (match.playerBId === userId ? 'b' : 'a');
 
 export const getPlayerId = (match, side) => (side === 'a' ? match.playerAId : match.playerBId);
+
+export const orientPlayerIds = ({ playerAId, playerBId }, firstSide) =>
+  firstSide === 'a' ? [playerAId, playerBId] : [playerBId, playerAId];
 
 function createMatch(fields) {
   const playerIds = [fields.playerAId, fields.playerBId];
@@ -67,8 +73,9 @@ export const createFixtureMatch = ({ id, tournamentId, round, slot, playerAId, p
 export const createChallengeMatch = ({ id, challengerId, challengedId }) =>
   createMatch({ id, type: 'challenge', challengeId: id, playerAId: challengerId, playerBId: challengedId });
 
+// The caller chooses `id`. The prefix keeps it from colliding with a challenge's or a fixture's match.
 export const createFriendlyMatch = ({ id, senderId, opponentId }) =>
-  createMatch({ id, type: 'friendly', playerAId: senderId, playerBId: opponentId });
+  createMatch({ id: `friendly-${id}`, type: 'friendly', playerAId: senderId, playerBId: opponentId });
 
 /** Returns the deadline of the stored status in epoch ms, or null if it has none. */
 export const getMatchDeadline = (match) => getDeadline(match, MATCH_DEADLINES);
@@ -89,18 +96,6 @@ export const toStandingsResult = (match) => ({
 });
 
 export const getCountedResult = (match) => (isMatchCounted(match) ? toStandingsResult(match) : null);
-
-/** Returns the friendly among one pair's `matches` that prevents another at `now`, if any. */
-export const findBlockingFriendly = (matches, now) =>
-  matches.find(
-    (match) =>
-      match.type === 'friendly' &&
-      now - match.postedAt < FRIENDLY_INTERVAL_MS &&
-      ['proposed', 'confirmed'].includes(getMatchStatus(match, now)),
-  );
-
-export const getFriendlyRefusalReason = (blockingMatch) =>
-  blockingMatch.status === 'proposed' ? 'friendly-pending' : 'friendly-too-soon';
 
 /** Accepts a match or a challenge. */
 export const canPostResult = ({ playerIds }, { userId, role }) =>

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { idSchema } from './fields.js';
 import { getPlayerId, getSide } from './matches.js';
 import { Refusal } from './refusal.js';
-import { formatScore, getOppositeSide, judgeScore, MAX_SET_COUNT } from './score.js';
+import { getOppositeSide, isMatchTiebreak, judgeScore, MAX_SET_COUNT } from './score.js';
 
 const MAX_SCORE_VALUE = 99;
 const SET_FIELDS = ['a', 'b', 'tbA', 'tbB'];
@@ -27,6 +27,10 @@ export const outcomeSchema = z.object({
   winnerId: idSchema.nullable().default(null),
 });
 
+/** A match that has a match tiebreak can be corrected with one, even after the arena stops allowing them. */
+export const isMatchTiebreakAllowed = (match, standings) =>
+  standings.allowMatchTiebreak || match.sets.some(isMatchTiebreak);
+
 const createScoreRefusal = (message) => new Refusal('invalid-score', { message });
 
 function resolveWalkoverWinnerId(match, { sets, retired, winnerId }) {
@@ -45,7 +49,7 @@ function resolveScoreWinnerId(match, { sets, retired, winnerId }, allowMatchTieb
 }
 
 /** Returns the outcome fields to store on `match`, or refuses with 'invalid-score'. */
-export function resolveOutcome(match, outcome, { allowMatchTiebreak }) {
+export function resolveOutcome(match, outcome, standings) {
   const { sets, retired, walkover, winnerId } = outcome;
   if ((retired || walkover || winnerId) && !match.playerIds.includes(winnerId))
     throw createScoreRefusal('Choose which of the two players won.');
@@ -55,7 +59,7 @@ export function resolveOutcome(match, outcome, { allowMatchTiebreak }) {
     walkover,
     winnerId: walkover
       ? resolveWalkoverWinnerId(match, outcome)
-      : resolveScoreWinnerId(match, outcome, allowMatchTiebreak),
+      : resolveScoreWinnerId(match, outcome, isMatchTiebreakAllowed(match, standings)),
   };
 }
 
@@ -65,12 +69,3 @@ export const hasSameOutcome = (match, { sets, retired, walkover, winnerId }) =>
   (winnerId === null || match.winnerId === winnerId) &&
   match.sets.length === sets.length &&
   sets.every((set, setIndex) => SET_FIELDS.every((field) => set[field] === match.sets[setIndex][field]));
-
-/** Refuses with the stored score, from the side of `userId`, unless `outcome` repeats it. */
-export function assertSameOutcome(match, outcome, userId) {
-  if (hasSameOutcome(match, outcome)) return;
-  throw new Refusal('result-differs', {
-    matchId: match.id,
-    score: formatScore(match, getSide(match, userId)),
-  });
-}

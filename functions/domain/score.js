@@ -36,13 +36,15 @@ export const isMatchTiebreak = (set) => set.a + set.b === 1 && hasTiebreakScore(
 
 /** Returns 'a' or 'b' from the games alone, or null if they do not finish a set. */
 export function getSetWinner(set) {
+  if (!isPresent(set.a) || !isPresent(set.b)) return null;
   if (!isMatchTiebreak(set) && !isSetWon(...sortDescending(set.a, set.b))) return null;
   return set.a > set.b ? 'a' : 'b';
 }
 
 const countSetsWon = (sets, side) => sets.filter((set) => getSetWinner(set) === side).length;
 
-const getMatchWinner = (sets) => ['a', 'b'].find((side) => countSetsWon(sets, side) >= SETS_TO_WIN) ?? null;
+export const getMatchWinner = (sets) =>
+  ['a', 'b'].find((side) => countSetsWon(sets, side) >= SETS_TO_WIN) ?? null;
 
 function describeTiebreakError({ a, b, tbA, tbB }, tiebreakName, targetPoints) {
   if (!isPresent(tbA) || !isPresent(tbB)) return `enter both players’ points in the ${tiebreakName}.`;
@@ -135,8 +137,9 @@ export function judgeScore(sets, options) {
   return { winner: retired ? getOppositeSide(retiredSide) : getMatchWinner(sets) };
 }
 
-/** Returns `sets` with players A and B exchanged. */
-export const swapSides = (sets) => sets.map(({ a, b, tbA, tbB }) => ({ a: b, b: a, tbA: tbB, tbB: tbA }));
+/** Returns `sets` with `side` as player A. Applying it twice restores the original. */
+export const orientSets = (sets, side) =>
+  side === 'a' ? sets : sets.map(({ a, b, tbA, tbB }) => ({ a: b, b: a, tbA: tbB, tbB: tbA }));
 
 function formatSet(set) {
   if (isMatchTiebreak(set)) return `[${formatPair(set.tbA, set.tbB)}]`;
@@ -147,6 +150,6 @@ function formatSet(set) {
 /** Returns '6–4 7–6(5)', '6–4 3–6 [10–8]', '6–4 2–1 ret.' or 'Walkover', with the games of `side` first. */
 export function formatScore({ sets, retired, walkover }, side = 'a') {
   if (walkover) return 'Walkover';
-  const score = (side === 'a' ? sets : swapSides(sets)).map(formatSet).join(' ');
+  const score = orientSets(sets, side).map(formatSet).join(' ');
   return retired ? `${score} ret.` : score;
 }

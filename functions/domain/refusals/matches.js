@@ -2,8 +2,8 @@ import { FRIENDLY_INTERVAL_DAYS, REVIEW_WINDOW_HOURS } from '../matches.js';
 
 export const matchesRefusals = {
   'invalid-score': ({ message }) => message,
-  'result-differs': ({ score }) =>
-    `A different result is already posted: ${score}. If it’s wrong, open the match to dispute it, or ask an organizer to correct it.`,
+  'result-exists': ({ score }) =>
+    `A result is already posted: ${score}. If it’s wrong, open the match to dispute it, or ask an organizer to correct it.`,
   'not-match-player': 'Only the players in this match can do that.',
   'no-result': 'This match has no result that counts.',
   'match-disputed': 'This result is disputed. An organizer will settle it.',

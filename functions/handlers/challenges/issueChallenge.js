@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { getChallengeEligibility } from '../../domain/challengeEligibility.js';
-import { createChallenge, MAX_OFFERED_START_COUNT } from '../../domain/challenges.js';
+import { createChallenge, MAX_OFFERED_START_COUNT, PLAY_WINDOW_MS } from '../../domain/challenges.js';
 import { idSchema, timestampSchema } from '../../domain/fields.js';
 import { Refusal } from '../../domain/refusal.js';
 import { findSlot, getSlotRefusalReason } from '../../domain/slots.js';
@@ -15,8 +15,10 @@ const offeredStartsSchema = z
 
 function assertBookableStarts({ arena, now }, starts) {
   for (const start of starts) {
-    const reason = getSlotRefusalReason(findSlot(arena, start), arena.timezone, now);
+    const slot = findSlot(arena, start);
+    const reason = getSlotRefusalReason(slot, arena.timezone, now);
     if (reason) throw new Refusal(reason);
+    if (slot.end > now + PLAY_WINDOW_MS) throw new Refusal('link-after-deadline');
   }
 }
 

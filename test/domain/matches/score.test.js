@@ -6,7 +6,7 @@ import {
   formatScore,
   getOppositeSide,
   judgeScore,
-  swapSides,
+  orientSets,
 } from '../../../functions/domain/score.js';
 import { parseSets } from '../../support/scores.js';
 
@@ -155,7 +155,7 @@ describe('arbitrary input', () => {
       fc.property(scoreArbitrary, (setScores) => {
         const sets = parseSets(setScores.join(' '));
         const { winner } = judgeScore(sets);
-        assert.equal(judgeScore(swapSides(sets)).winner, winner && getOppositeSide(winner));
+        assert.equal(judgeScore(orientSets(sets, 'b')).winner, winner && getOppositeSide(winner));
       }),
       { seed: 1 },
     );
