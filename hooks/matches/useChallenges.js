@@ -1,0 +1,69 @@
+import { useMember } from '../../context/AccountContext.js';
+import {
+  getChallengeSource,
+  getOpenChallengesSource,
+  getRecentChallengesSource,
+} from '../../firebase/challengeSources.js';
+import { sendCommand } from '../../firebase/commands.js';
+import { getChallengeEligibility } from '../../functions/domain/challengeEligibility.js';
+import {
+  getChallengeDeadline,
+  getChallengeStatus,
+  isChallengeOpen,
+} from '../../functions/domain/challenges.js';
+import { useLiveQuery } from '../useLiveQuery.js';
+import { useNow } from '../useNow.js';
+import { useServerQuery } from '../useServerQuery.js';
+
+const compareByDeadline = (first, second) => getChallengeDeadline(first) - getChallengeDeadline(second);
+
+export function useChallenge(challengeId) {
+  const { arenaId } = useMember();
+  return useLiveQuery(challengeId ? getChallengeSource(arenaId, challengeId) : null);
+}
+
+/** The user's pending and accepted challenges, earliest deadline first. */
+export function useOpenChallenges() {
+  const { arenaId, userId } = useMember();
+  const now = useNow();
+  const query = useLiveQuery(getOpenChallengesSource(arenaId, userId), { isPinned: true });
+  return {
+    ...query,
+    data: query.data?.filter((challenge) => isChallengeOpen(challenge, now)).sort(compareByDeadline),
+  };
+}
+
+/** The user's latest challenges that are no longer open, newest first. */
+export function useRecentChallenges() {
+  const { arenaId, userId } = useMember();
+  const now = useNow();
+  const query = useLiveQuery(getRecentChallengesSource(arenaId, userId));
+  return { ...query, data: query.data?.filter((challenge) => !isChallengeOpen(challenge, now)) };
+}
+
+/** `data` is the result of `getChallengeEligibility` for the user. */
+export function useChallengeEligibility() {
+  const { standings, userId, timezone } = useMember();
+  const now = useNow();
+  const query = useOpenChallenges();
+  const challenges = query.data;
+  return {
+    ...query,
+    data: challenges && getChallengeEligibility({ standings, userId, challenges, timezone, now }),
+  };
+}
+
+/** Returns the phone number that the user's opponent in `challenge` shares, or null. It is never persisted. */
+export function useOpponentPhone(challenge) {
+  const { arenaId, userId } = useMember();
+  const now = useNow();
+  const isAvailable =
+    challenge.playerIds.includes(userId) && getChallengeStatus(challenge, now) === 'accepted';
+  const query = useServerQuery(
+    ['opponentPhone', challenge.id],
+    (firebase) =>
+      sendCommand(firebase, 'challenges.getOpponentPhone', { arenaId, challengeId: challenge.id }),
+    { enabled: isAvailable, gcTime: 0, meta: { isTransient: true } },
+  );
+  return isAvailable ? (query.data?.phone ?? null) : null;
+}
