@@ -26,7 +26,7 @@ function Connector() {
   return (
     <>
       <View
-        style={tw`absolute left-0 top-1/4 bottom-1/4 w-2.5 border-y-2 border-r-2 rounded-r-md border-gray-300`}
+        style={tw`absolute left-0 top-1/4 bottom-1/4 w-2.5 border-t-2 border-b-2 border-r-2 rounded-r-md border-gray-300`}
       />
       <View style={tw`self-end w-2.5 h-0.5 bg-gray-300`} />
     </>

@@ -7,6 +7,7 @@ import { formatScore } from '../../functions/domain/score.js';
 import { AppText } from '../AppText.jsx';
 import { Card } from '../Card.jsx';
 import { Icon } from '../Icon.jsx';
+import { Pill } from '../Pill.jsx';
 
 const STATUS_LABELS = {
   waiting: { label: 'Waiting', tone: 'secondary' },
@@ -20,7 +21,8 @@ const CANCELLED_LABEL = { label: 'Not played', tone: 'secondary' };
 
 function describeSide({ tournament, fixture, getPlayerName }, side) {
   const playerId = getPlayerId(fixture, side);
-  if (!playerId) return { name: fixture.byeSide === side ? 'Bye' : 'To be decided' };
+  if (fixture.byeSide === side) return { name: 'Bye', isBye: true };
+  if (!playerId) return { name: 'To be decided' };
   return {
     name: getPlayerName(playerId),
     seed: tournament.entries.find(({ userId }) => userId === playerId).seed,
@@ -31,21 +33,25 @@ function describeSide({ tournament, fixture, getPlayerName }, side) {
 const formatSpokenSide = ({ name, seed, isWinner }) =>
   [name, seed && `seed ${seed}`, isWinner && 'winner'].filter(Boolean).join(', ');
 
-function SideRow({ name, seed, isWinner }) {
+function SideRow({ name, seed, isWinner, isBye }) {
   return (
     <View style={tw`flex-1 flex-row items-center gap-1.5 px-2.5 border-b border-gray-100`}>
       <AppText variant="label" tone="secondary" style={tw`min-w-4 text-center`}>
         {seed}
       </AppText>
-      <AppText
-        variant="caption"
-        tone={seed ? 'default' : 'muted'}
-        weight={isWinner ? 'bold' : 'regular'}
-        numberOfLines={2}
-        style={tw`flex-1 leading-4`}
-      >
-        {name}
-      </AppText>
+      {isBye ? (
+        <Pill label={name} tone="gray" style={tw`py-0.5`} />
+      ) : (
+        <AppText
+          variant="caption"
+          tone={seed ? 'default' : 'muted'}
+          weight={isWinner ? 'bold' : 'regular'}
+          numberOfLines={2}
+          style={tw`flex-1 leading-4`}
+        >
+          {name}
+        </AppText>
+      )}
       {isWinner && <Icon name="checkmark-circle" size={16} />}
     </View>
   );

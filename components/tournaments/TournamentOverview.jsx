@@ -1,27 +1,26 @@
+import { View } from 'react-native';
 import { tw } from '../../constants/tw.js';
 import { useMember } from '../../context/AccountContext.js';
 import { formatDateTime } from '../../functions/domain/timeLabels.js';
 import { describeTournamentStatus, formatTournamentDates } from '../../utils/tournamentLabels.js';
+import { AppText } from '../AppText.jsx';
 import { Card } from '../Card.jsx';
 import { Pill } from '../Pill.jsx';
-import { Summary } from '../Summary.jsx';
 
 export function TournamentOverview({ tournament, now }) {
   const { timezone } = useMember();
   const { drawSize, entries, entryDeadline, entriesClosedEarly } = tournament;
   const deadlineText = entriesClosedEarly
     ? 'The organizer closed entries early'
-    : `Entry deadline ${formatDateTime(entryDeadline, timezone)}`;
+    : `Entry deadline: ${formatDateTime(entryDeadline, timezone)}`;
   return (
-    <Card style={tw`gap-2.5`}>
-      <Pill {...describeTournamentStatus(tournament, now)} style={tw`self-start`} />
-      <Summary
-        rows={[
-          { icon: 'calendar-outline', text: formatTournamentDates(tournament) },
-          { icon: 'people-outline', text: `Draw of ${drawSize} · ${entries.length} entered` },
-          { icon: 'time-outline', text: deadlineText },
-        ]}
-      />
+    <Card style={tw`gap-0.5`}>
+      <View style={tw`flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1 mb-1`}>
+        <AppText variant="strong">{formatTournamentDates(tournament)}</AppText>
+        <Pill {...describeTournamentStatus(tournament, now)} />
+      </View>
+      <AppText tone="secondary">{`Draw of ${drawSize} · ${entries.length} entered`}</AppText>
+      <AppText tone="secondary">{deadlineText}</AppText>
     </Card>
   );
 }
