@@ -7,6 +7,6 @@ export const getJoinRefusalReason = (membership) => JOIN_REFUSAL_REASONS[members
 
 export const isArenaFull = (arena) => arena.memberCount >= MAX_MEMBER_COUNT;
 
-/** Whether `userId` leaving would leave members with no organizer. `organizers` are active memberships. */
-export const isSuccessorRequired = (arena, organizers, userId) =>
-  arena.memberCount > 1 && organizers.every((organizer) => organizer.userId === userId);
+/** Whether `userId` is the only organizer of an arena that has other members. */
+export const isSuccessorRequired = (arena, organizerIds, userId) =>
+  arena.memberCount > 1 && organizerIds.length === 1 && organizerIds[0] === userId;
