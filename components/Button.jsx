@@ -10,6 +10,7 @@ const VARIANTS = {
   secondary: { classes: 'bg-white border border-gray-300', color: palette.green[800] },
   danger: { classes: 'bg-red-700', color: palette.white },
   dangerSecondary: { classes: 'bg-white border border-red-200', color: palette.red[700] },
+  monochrome: { classes: 'bg-white border border-gray-900', color: palette.black },
   text: { classes: '', color: palette.green[800] },
 };
 
