@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { CommandButton } from '../../components/CommandButton.jsx';
 import { CommandFeedback } from '../../components/CommandFeedback.jsx';
@@ -41,6 +42,7 @@ const toFormValues = ({ name, classId, drawSize, entryDeadline, startDate, endDa
 function TournamentEditor({ tournament, navigation }) {
   const { timezone } = useMember();
   const today = getLocalDate(useNow(), timezone);
+  const scrollRef = useRef(null);
   const newId = useNewId();
   const tournamentId = tournament?.id ?? newId;
   const { control, handleSubmit, formState } = useForm({
@@ -56,21 +58,35 @@ function TournamentEditor({ tournament, navigation }) {
     else navigation.replace('TournamentDetail', { tournamentId });
   }
 
+  // The form focuses an invalid text field, but a date field cannot take focus.
+  function revealDateErrors({ name, startDate, endDate }) {
+    if (!name && (startDate || endDate)) scrollRef.current.scrollToEnd();
+  }
+
+  function submitForm() {
+    const saveDetails = (details) => save.mutate({ ...details, tournamentId }, { onSuccess: leaveForm });
+    return handleSubmit(saveDetails, revealDateErrors)();
+  }
+
   const footer = (
     <>
       <CommandFeedback commands={[save]} />
       <CommandButton
         command={save}
         label={tournament ? 'Save changes' : 'Create tournament'}
-        onPress={handleSubmit((details) =>
-          save.mutate({ ...details, tournamentId }, { onSuccess: leaveForm }),
-        )}
+        onPress={submitForm}
       />
     </>
   );
 
   return (
-    <Page eyebrow="Organizer" title={tournament ? 'Edit' : 'New'} accent="tournament" footer={footer}>
+    <Page
+      eyebrow="Organizer"
+      title={tournament ? 'Edit' : 'New'}
+      accent="tournament"
+      scrollRef={scrollRef}
+      footer={footer}
+    >
       <TournamentFields control={control} today={today} />
       <DiscardSheet guard={guard} />
     </Page>

@@ -7,6 +7,7 @@ import { Section } from '../Section.jsx';
 import { ChampionColumn, RoundColumn } from './BracketColumns.jsx';
 
 const COLUMN_WIDTH = 256;
+const NEXT_COLUMN_VISIBLE_WIDTH = 32;
 const SLOT_HEIGHT = 116;
 const MAX_FONT_SCALE = 2;
 // Scroll offsets are rounded to physical pixels.
@@ -19,8 +20,9 @@ export function Bracket({ tournament, getPressHandler }) {
   const [isAtStart, setIsAtStart] = useState(true);
   const [isAtEnd, setIsAtEnd] = useState(false);
 
-  const scale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
-  const columnWidth = Math.round(COLUMN_WIDTH * scale);
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const scale = Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
+  const columnWidth = Math.round(Math.min(COLUMN_WIDTH * scale, windowWidth - NEXT_COLUMN_VISIBLE_WIDTH));
   const slotHeight = Math.round(SLOT_HEIGHT * scale);
   const roundCount = Math.log2(tournament.drawSize);
   // Only as tall as the leftmost visible round, or the late rounds of a large draw would be screens apart.

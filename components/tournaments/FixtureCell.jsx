@@ -82,7 +82,7 @@ export function FixtureCell({ tournament, fixture, roundName, onPress }) {
         <AppText variant="label" tone={status.tone} style={tw`grow`}>
           {status.label}
         </AppText>
-        <AppText variant="label" weight="bold">
+        <AppText variant="label" weight="bold" numberOfLines={1} adjustsFontSizeToFit style={tw`shrink`}>
           {score}
         </AppText>
         {Boolean(onPress) && <Icon name="chevron-forward" size={14} />}
