@@ -1,8 +1,8 @@
-import { getFirstName, toSearchKey } from '../../functions/domain/text.js';
+import { toSearchKey } from '../../functions/domain/text.js';
 import { DAY_MS, HOUR_MS } from '../../functions/domain/time.js';
 import { DEMO_ACCOUNTS } from './accounts.js';
 import { addMembers, createUser } from './members.js';
-import { DEMO_LADDERS } from './roster.js';
+import { DEMO_LADDERS, toDemoUserId } from './roster.js';
 
 const ARENA_ID = 'riverside';
 const ORGANIZER_ID = 'olivia';
@@ -31,10 +31,8 @@ const NEARBY_ARENAS = [
   ['Edgar Luz', 'Bridge View Tennis', 'Rua da Ponte Alta 58', 'Porto', 41.1533, -8.6391, 'clay', 7],
 ];
 
-const toUserId = (displayName) => toSearchKey(getFirstName(displayName));
-
 function createDemoUser(backend, displayName) {
-  const userId = toUserId(displayName);
+  const userId = toDemoUserId(displayName);
   const email = DEMO_ACCOUNTS.find((account) => account.userId === userId)?.email;
   return createUser(backend, { userId, displayName, email });
 }
@@ -76,7 +74,7 @@ export async function seedClub(backend, now) {
       arenaId: ARENA_ID,
       organizerId: ORGANIZER_ID,
       classId: classIds[classIndex],
-      userIds: names.map(toUserId).filter((userId) => userId !== ORGANIZER_ID),
+      userIds: names.map(toDemoUserId).filter((userId) => userId !== ORGANIZER_ID),
       now: foundedAt,
     });
   }
@@ -95,6 +93,6 @@ export async function seedClub(backend, now) {
     courtIds: courts.map(({ id }) => id),
     classIds,
     organizerId: ORGANIZER_ID,
-    playerIds: playerNames.map(toUserId),
+    playerIds: playerNames.map(toDemoUserId),
   };
 }

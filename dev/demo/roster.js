@@ -1,4 +1,9 @@
-/** The demo club's first ladders, top first. A player's user id is their first name in lower case. */
+import { getFirstName, toSearchKey } from '../../functions/domain/text.js';
+
+/** 'João Almeida' → 'joao' */
+export const toDemoUserId = (displayName) => toSearchKey(getFirstName(displayName));
+
+/** The demo club's first ladders, top first. */
 export const DEMO_LADDERS = {
   'Class A': [
     'Olivia Grant',
