@@ -3,6 +3,7 @@ import { palette } from '../../constants/palette.js';
 import { tw } from '../../constants/tw.js';
 import { getShortAnswer } from '../../utils/guide/articles.js';
 import { SECTIONS } from '../../utils/guide/sections.js';
+import { preventScoreWrapping } from '../../utils/guide/typography.js';
 import { AppText } from '../AppText.jsx';
 import { Card } from '../Card.jsx';
 import { Icon } from '../Icon.jsx';
@@ -25,7 +26,7 @@ export function AnswerCard({ article, showsSection = false, onOpen }) {
           <Icon name="chevron-forward" size={18} color={palette.gray[500]} />
         )}
       </View>
-      <AppText tone="secondary">{getShortAnswer(article)}</AppText>
+      <AppText tone="secondary">{preventScoreWrapping(getShortAnswer(article))}</AppText>
     </Card>
   );
 }

@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { tw } from '../../constants/tw.js';
 import { parseArticleBody } from '../../utils/guide/articleBody.js';
 import { findArticle, getShortAnswer } from '../../utils/guide/articles.js';
+import { preventScoreWrapping } from '../../utils/guide/typography.js';
 import { AppText } from '../AppText.jsx';
 import { Card } from '../Card.jsx';
 import { Section } from '../Section.jsx';
@@ -27,7 +28,7 @@ export function ArticleReader({ article, onOpenArticle, children }) {
         <AppText variant="eyebrow" tone="green">
           {article.section === 'glossary' ? 'Meaning' : 'In short'}
         </AppText>
-        <AppText variant="reading">{getShortAnswer(article)}</AppText>
+        <AppText variant="reading">{preventScoreWrapping(getShortAnswer(article))}</AppText>
       </Card>
       <ArticleBlocks blocks={introduction} onLinkPress={followLink} />
       {sections.map(({ title, blocks }) => (

@@ -1,8 +1,10 @@
-import { View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { PAGE_PADDING } from '../../constants/layout.js';
 import { tw } from '../../constants/tw.js';
 import { Card } from '../Card.jsx';
 import { RichText } from './RichText.jsx';
 
+const MIN_TABLE_WIDTH = 280;
 const PADDING_CHARACTERS = 2;
 const PREFERRED_LINE_COUNT = 2.5;
 
@@ -13,14 +15,14 @@ function estimateCellWidth({ tokens }) {
   return PADDING_CHARACTERS + Math.max(...wordLengths, text.length / PREFERRED_LINE_COUNT);
 }
 
-export function ArticleTable({ block, onLinkPress }) {
+function Table({ block, width, onLinkPress }) {
   const rows = [block.header, ...block.rows];
   const columnWeights = block.header.map((_, columnIndex) =>
     Math.max(...rows.map((cells) => estimateCellWidth(cells[columnIndex]))),
   );
 
   return (
-    <Card role="table" style={tw`p-0 border-gray-200`}>
+    <Card role="table" style={[tw`p-0 border-gray-200`, { width }]}>
       {rows.map((cells, rowIndex) => (
         <View
           key={rowIndex}
@@ -45,5 +47,17 @@ export function ArticleTable({ block, onLinkPress }) {
         </View>
       ))}
     </Card>
+  );
+}
+
+/** With enlarged text, the table widens and scrolls sideways instead of breaking words. */
+export function ArticleTable(tableProps) {
+  const { width, fontScale } = useWindowDimensions();
+  const requiredWidth = MIN_TABLE_WIDTH * fontScale;
+  if (requiredWidth <= width - 2 * PAGE_PADDING) return <Table {...tableProps} />;
+  return (
+    <ScrollView horizontal>
+      <Table {...tableProps} width={requiredWidth} />
+    </ScrollView>
   );
 }

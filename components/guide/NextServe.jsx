@@ -28,17 +28,17 @@ export function NextServe({ scoreboard, format }) {
 
   return (
     <>
+      <Notice
+        message={describeEnds(scoreboard)}
+        tone={changesEnds ? 'warning' : 'info'}
+        icon={changesEnds ? 'swap-horizontal' : 'location'}
+      />
       <Canvas height={144} description={description}>
         <Label x={CANVAS_WIDTH / 2} y={16} text={description} weight="bold" />
         {side ? <ServeCourt projection={projection} serve={serve} /> : <Court projection={projection} />}
         <PlayerMarker player={server} position={serve.server} />
         <PlayerMarker player={getOppositeSide(server)} position={serve.receiver} />
       </Canvas>
-      <Notice
-        message={describeEnds(scoreboard)}
-        tone={changesEnds ? 'warning' : 'info'}
-        icon={changesEnds ? 'swap-horizontal' : 'location'}
-      />
     </>
   );
 }

@@ -1,10 +1,11 @@
 import { tw } from '../../constants/tw.js';
 import { getLinkTargetId } from '../../utils/guide/articleBody.js';
+import { preventScoreWrapping } from '../../utils/guide/typography.js';
 import { AppText } from '../AppText.jsx';
 
 function InlineTokens({ tokens, variant, onLinkPress }) {
   return tokens.map((token, index) => {
-    if (!token.tokens) return token.text;
+    if (!token.tokens) return preventScoreWrapping(token.text);
 
     const contentProps = { tokens: token.tokens, variant, onLinkPress };
     if (token.type === 'strong') return <RichText key={index} weight="bold" {...contentProps} />;

@@ -1,4 +1,9 @@
-import { formatScore, getOppositeSide, MATCH_TIEBREAK_POINTS } from '../../functions/domain/score.js';
+import {
+  formatScore,
+  GAMES_TO_WIN,
+  getOppositeSide,
+  MATCH_TIEBREAK_POINTS,
+} from '../../functions/domain/score.js';
 import { SET_BREAK_SECONDS } from './orderOfPlay.js';
 import {
   getNextServe,
@@ -65,7 +70,11 @@ function explainNextGame(scoreboard, format) {
   if (lastPoint.decided === 'set') return `Set ${sets.length + 1} starts at 0–0. Two sets win the match.`;
 
   const standing = isLevel(games) ? 'Level at' : `${PLAYER_NAMES[getLeader(games)]} leads`;
-  return `${standing} ${formatLead(games)}. A set takes six games and a lead of two.`;
+  const setRule =
+    Math.min(games.a, games.b) === GAMES_TO_WIN - 1
+      ? 'The set ends at 7–5, or goes to a tiebreak at 6–6.'
+      : 'A set takes six games and a lead of two.';
+  return `${standing} ${formatLead(games)}. ${setRule}`;
 }
 
 /** Returns one or two sentences on what the call means. */

@@ -1,9 +1,11 @@
 import { useCallback, useRef, useState } from 'react';
+import { View } from 'react-native';
 import { AnswerCard } from '../../../components/guide/AnswerCard.jsx';
 import { LetterIndex } from '../../../components/guide/LetterIndex.jsx';
 import { Page } from '../../../components/Page.jsx';
 import { PageList } from '../../../components/PageList.jsx';
 import { Section } from '../../../components/Section.jsx';
+import { tw } from '../../../constants/tw.js';
 import { useOpenArticle } from '../../../hooks/guide/useOpenArticle.js';
 import { listSectionArticles } from '../../../utils/guide/articles.js';
 import { GLOSSARY_LETTERS, GLOSSARY_ROWS } from '../../../utils/guide/glossaryIndex.js';
@@ -12,10 +14,11 @@ const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 50 };
 
 function GlossaryRow({ row }) {
   const openArticle = useOpenArticle();
-  return row.article ? (
-    <AnswerCard article={row.article} onOpen={openArticle} />
-  ) : (
-    <Section title={row.letter} />
+  if (row.article) return <AnswerCard article={row.article} onOpen={openArticle} />;
+  return (
+    <View style={tw`pt-2`}>
+      <Section title={row.letter} />
+    </View>
   );
 }
 

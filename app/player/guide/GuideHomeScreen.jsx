@@ -14,6 +14,9 @@ import { ExplainerRow } from '../../../components/guide/ExplainerRow.jsx';
 
 const STARTER_ARTICLES = ['tennis-in-five-minutes', 'first-match', 'how-upcourt-works'].map(findArticle);
 
+// The first search builds the index, which would otherwise delay the first keystroke.
+const buildSearchIndex = () => searchGuide('');
+
 export function GuideHomeScreen({ navigation }) {
   const openArticle = useOpenArticle();
   const scrollRef = useRef(null);
@@ -44,6 +47,7 @@ export function GuideHomeScreen({ navigation }) {
           maxLength={100}
           value={searchText}
           onChange={changeSearchText}
+          onFocus={buildSearchIndex}
         />
       }
     >

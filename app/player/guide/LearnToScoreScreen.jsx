@@ -2,7 +2,6 @@ import { useRef } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
 import { Button } from '../../../components/Button.jsx';
-import { ButtonRow } from '../../../components/ButtonRow.jsx';
 import { Card } from '../../../components/Card.jsx';
 import { SwitchRow } from '../../../components/forms/SwitchRow.jsx';
 import { NextServe } from '../../../components/guide/NextServe.jsx';
@@ -20,6 +19,7 @@ import {
 } from '../../../utils/guide/scoreboard.js';
 import { SCOREBOARD_PRESETS } from '../../../utils/guide/scoreboardPresets.js';
 import { explainCall, getCall, PLAYER_NAMES } from '../../../utils/guide/scoreCalls.js';
+import { preventScoreWrapping } from '../../../utils/guide/typography.js';
 
 const PRESET_LABELS = {
   deuce: 'Deuce',
@@ -75,12 +75,12 @@ export function LearnToScoreScreen() {
           “{getCall(scoreboard, format)}”
         </AppText>
         <AppText tone="secondary" style={tw`min-h-10`}>
-          {explainCall(scoreboard, format)}
+          {preventScoreWrapping(explainCall(scoreboard, format))}
         </AppText>
       </Card>
       {!isOver && <NextServe scoreboard={scoreboard} format={format} />}
       <Section title="Jump to">
-        <ButtonRow>
+        <View style={tw`flex-row flex-wrap gap-2.5`}>
           {Object.entries(PRESET_LABELS).map(([preset, label]) => (
             <Button
               key={preset}
@@ -88,9 +88,10 @@ export function LearnToScoreScreen() {
               variant="secondary"
               label={label}
               onPress={() => restartFrom(SCOREBOARD_PRESETS[preset])}
+              style={tw`grow w-2/5`}
             />
           ))}
-        </ButtonRow>
+        </View>
       </Section>
       <Section title="Shorter formats">
         <SwitchRow
