@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useMember } from '../../context/AccountContext.js';
 import {
   getAllowanceSource,
@@ -30,7 +31,15 @@ export function useOwnBookings() {
 /** The user's bookings of every status, latest slot first. */
 export function useBookingHistory() {
   const { arenaId, userId } = useMember();
-  return usePagedQuery(getBookingHistorySource(arenaId, userId), { isPinned: true });
+  const query = usePagedQuery(getBookingHistorySource(arenaId, userId), { isPinned: true });
+  const liveBookings = useAllowance().data?.bookings;
+  const { refetch } = query;
+
+  // Pages are not live, so a booking that the arena cancels would leave the allowance without appearing here.
+  useEffect(() => {
+    refetch({ cancelRefetch: false });
+  }, [liveBookings, refetch]);
+  return query;
 }
 
 /** `data` is the active booking of `slot` for an organizer, and null for anyone else. */
