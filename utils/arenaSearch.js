@@ -1,8 +1,7 @@
 import { geohashQueryBounds } from 'geofire-common';
 import { getDistanceKm } from './distance.js';
 
-export const MAX_SEARCH_RADIUS_KM = 250;
-const SEARCH_RADII_KM = [15, 60, MAX_SEARCH_RADIUS_KM];
+const SEARCH_RADII_KM = [15, 60, 250];
 const MIN_ARENA_COUNT = 5;
 
 const roundCoordinate = (degrees) => Math.round(degrees * 10) / 10;

@@ -1,0 +1,34 @@
+import { MAX_MEMBER_COUNT } from '../functions/domain/limits.js';
+
+const ARENA_RANGE_LIMIT = 100;
+export const JOIN_REQUEST_LIMIT = 100;
+
+export const getArenaRangeSource = ([startHash, endHash]) => ({
+  path: ['arenas'],
+  filters: [
+    ['hidden', '==', false],
+    ['geohash', '>=', startHash],
+    ['geohash', '<=', endHash],
+  ],
+  order: [['geohash', 'asc']],
+  limit: ARENA_RANGE_LIMIT,
+});
+
+export const getJoinRequestsSource = (arenaId) => ({
+  path: ['memberships'],
+  filters: [
+    ['arenaId', '==', arenaId],
+    ['status', '==', 'pending'],
+  ],
+  order: [['requestedAt', 'asc']],
+  limit: JOIN_REQUEST_LIMIT,
+});
+
+export const getOrganizersSource = (arenaId) => ({
+  path: ['memberships'],
+  filters: [
+    ['arenaId', '==', arenaId],
+    ['role', '==', 'organizer'],
+  ],
+  limit: MAX_MEMBER_COUNT,
+});

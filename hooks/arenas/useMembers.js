@@ -1,0 +1,36 @@
+import { useMemo } from 'react';
+import { useAccount, useMember } from '../../context/AccountContext.js';
+import {
+  getJoinRequestsSource,
+  getOrganizersSource,
+  JOIN_REQUEST_LIMIT,
+} from '../../firebase/arenaSources.js';
+import { toSearchKey } from '../../functions/domain/text.js';
+import { useLiveQuery } from '../useLiveQuery.js';
+
+/** The oldest pending memberships. `data` is null unless the user is an organizer. */
+export function useJoinRequests() {
+  const { arenaId, isOrganizer } = useAccount();
+  const query = useLiveQuery(isOrganizer ? getJoinRequestsSource(arenaId) : null);
+  return { ...query, isTruncated: query.data?.length === JOIN_REQUEST_LIMIT };
+}
+
+/** `data` is null unless the user is an organizer. */
+export function useOrganizerIds() {
+  const { arenaId, isOrganizer } = useAccount();
+  const query = useLiveQuery(isOrganizer ? getOrganizersSource(arenaId) : null);
+  return { ...query, data: query.data && query.data.map(({ userId }) => userId) };
+}
+
+// Precomputed keys, because localeCompare is slow on Hermes.
+const sortByName = (entries) =>
+  entries
+    .map((entry) => ({ entry, key: toSearchKey(entry.displayName) }))
+    .sort((first, second) => Number(first.key > second.key) - Number(first.key < second.key))
+    .map(({ entry }) => entry);
+
+/** Returns the standings entry of every active member, in alphabetical order. */
+export function useSortedMembers() {
+  const entries = useMember()?.standings.entries;
+  return useMemo(() => sortByName(entries ?? []), [entries]);
+}
