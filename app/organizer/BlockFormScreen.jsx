@@ -10,6 +10,7 @@ import { DiscardSheet } from '../../components/DiscardSheet.jsx';
 import { DateField } from '../../components/forms/DateField.jsx';
 import { FormField } from '../../components/forms/FormField.jsx';
 import { TextField } from '../../components/forms/TextField.jsx';
+import { Notice } from '../../components/Notice.jsx';
 import { Page } from '../../components/Page.jsx';
 import { useMember } from '../../context/AccountContext.js';
 import { useToast } from '../../context/ToastContext.js';
@@ -21,8 +22,8 @@ import { useNewId } from '../../hooks/useNewId.js';
 import { useNow } from '../../hooks/useNow.js';
 import { getBlockDefaults } from '../../utils/blockDefaults.js';
 
-const START_FIELD = { name: 'startTime', label: 'From', placeholder: '16:00' };
-const END_FIELD = { name: 'endTime', label: 'To', placeholder: '18:00' };
+const START_FIELD = { name: 'startTime', label: 'From', placeholder: 'e.g. 16:00' };
+const END_FIELD = { name: 'endTime', label: 'To', placeholder: 'e.g. 18:00' };
 
 export function BlockFormScreen({ navigation, route: { params = {} } }) {
   const { arena, timezone } = useMember();
@@ -34,6 +35,8 @@ export function BlockFormScreen({ navigation, route: { params = {} } }) {
     defaultValues: getBlockDefaults(params, arena, now),
   });
   const [date, courtIds] = useWatch({ control, name: ['date', 'courtIds'] });
+  // Repeated in the footer, because the field with the error can be off screen.
+  const [firstError] = Object.values(formState.errors);
   const guard = useDiscardGuard(formState.isDirty);
   const createBlock = usePreviewedCommand('booking.createBlock', {
     onSuccess() {
@@ -50,7 +53,11 @@ export function BlockFormScreen({ navigation, route: { params = {} } }) {
       accent="block"
       footer={
         <>
-          <CommandFeedback commands={[createBlock]} />
+          {firstError ? (
+            <Notice tone="error" message={firstError.message} />
+          ) : (
+            <CommandFeedback commands={[createBlock]} />
+          )}
           <CommandButton
             command={createBlock}
             label={courtIds === null ? 'Close all courts' : 'Add block'}
@@ -64,15 +71,8 @@ export function BlockFormScreen({ navigation, route: { params = {} } }) {
         name="reason"
         component={TextField}
         label="Reason"
-        placeholder="Coaching"
+        placeholder="e.g. Coaching"
         hint="Players see this on every slot that the block touches."
-      />
-      <FormField
-        control={control}
-        name="courtIds"
-        component={CourtsField}
-        label="Courts"
-        courts={arena.courts}
       />
       <FormField
         control={control}
@@ -82,6 +82,13 @@ export function BlockFormScreen({ navigation, route: { params = {} } }) {
         minDate={getLocalDate(now, timezone)}
       />
       <TimeRangeFields control={control} startField={START_FIELD} endField={END_FIELD} />
+      <FormField
+        control={control}
+        name="courtIds"
+        component={CourtsField}
+        label="Courts"
+        courts={arena.courts}
+      />
       <FormField control={control} name="untilDate" component={WeeklyRepeatField} firstDate={date} />
       {createBlock.affectedBookings && <AffectedBookingsSheet command={createBlock} />}
       <DiscardSheet guard={guard} />

@@ -6,27 +6,27 @@ import { ListRow } from '../../components/ListRow.jsx';
 import { Page } from '../../components/Page.jsx';
 import { PageList } from '../../components/PageList.jsx';
 import { useMember } from '../../context/AccountContext.js';
-import { dropEndedOccurrences, getOccurrence } from '../../functions/domain/blocks.js';
-import { compareByStart } from '../../functions/domain/slots.js';
+import { getOccurrence } from '../../functions/domain/blocks.js';
 import { useBlocks } from '../../hooks/booking/useAvailability.js';
 import { useNow } from '../../hooks/useNow.js';
 import { formatSeries, formatSlot, summarizeBlockCourts } from '../../utils/bookingLabels.js';
 import { RemoveBlockSheet } from './RemoveBlockSheet.jsx';
+
+const getNextLocalStart = ({ dates, startTime }) => Date.parse(`${dates[0]}T${startTime}Z`);
 
 export function BlocksScreen({ navigation }) {
   const { arena, timezone } = useMember();
   const now = useNow();
   const blocksQuery = useBlocks();
   const [selectedBlock, setSelectedBlock] = useState(null);
-  const nextOccurrences = dropEndedOccurrences(blocksQuery.data ?? [], timezone, now)
-    .map((block) => getOccurrence(block, block.dates[0], timezone))
-    .sort(compareByStart);
+  const blocks = [...(blocksQuery.data ?? [])].sort(
+    (first, second) => getNextLocalStart(first) - getNextLocalStart(second),
+  );
 
-  function renderOccurrence({ item: occurrence }) {
-    const { block } = occurrence;
+  function renderBlock({ item: block }) {
     const isSeries = block.dates.length > 1;
     const lines = [
-      formatSlot(occurrence, timezone, now),
+      formatSlot(getOccurrence(block, block.dates[0], timezone), timezone, now),
       summarizeBlockCourts(block, arena),
       isSeries && formatSeries(block),
     ];
@@ -61,9 +61,8 @@ export function BlocksScreen({ navigation }) {
     >
       <PageList
         queries={[blocksQuery]}
-        data={nextOccurrences}
-        keyExtractor={({ block }) => block.id}
-        renderItem={renderOccurrence}
+        data={blocks}
+        renderItem={renderBlock}
         emptyState={
           <EmptyState
             icon="close-circle-outline"

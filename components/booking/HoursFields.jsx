@@ -2,8 +2,8 @@ import { FormField } from '../forms/FormField.jsx';
 import { TimeRangeFields } from './TimeRangeFields.jsx';
 import { TimezoneField } from './TimezoneField.jsx';
 
-const OPEN_FIELD = { name: 'openTime', label: 'Opens', placeholder: '07:00' };
-const CLOSE_FIELD = { name: 'closeTime', label: 'Closes', placeholder: '22:00' };
+const OPEN_FIELD = { name: 'openTime', label: 'Opens', placeholder: 'e.g. 07:00' };
+const CLOSE_FIELD = { name: 'closeTime', label: 'Closes', placeholder: 'e.g. 22:00' };
 
 /** The fields of `hoursSchema`. */
 export function HoursFields({ control }) {

@@ -8,8 +8,16 @@ import { useScrollProps } from '../useScrollProps.jsx';
 import { SlotCell } from './SlotCell.jsx';
 import { CELL_GAP, MAX_GRID_FONT_SCALE, useGridMetrics } from './useGridMetrics.js';
 
+function createScrollBinding() {
+  const scrollX = new Animated.Value(0);
+  return {
+    onScroll: Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], { useNativeDriver: true }),
+    translateX: Animated.multiply(scrollX, -1),
+  };
+}
+
 // Each cell's label has its court and time, so both headers are hidden from screen readers.
-function CourtNames({ courts, scrollX, metrics }) {
+function CourtNames({ courts, translateX, metrics }) {
   return (
     <View aria-hidden style={[tw`overflow-hidden pb-1.5`, { marginLeft: metrics.timeColumnWidth }]}>
       <Animated.View
@@ -17,7 +25,7 @@ function CourtNames({ courts, scrollX, metrics }) {
           tw`flex-row items-end`,
           {
             width: courts.length * metrics.columnWidth,
-            transform: [{ translateX: Animated.multiply(scrollX, -1) }],
+            transform: [{ translateX }],
           },
         ]}
       >
@@ -61,7 +69,7 @@ export function SlotGrid({ courts, rows, timezone, initialRowIndex, isLoading, q
   const metrics = useGridMetrics(courts.length);
   const { columnWidth, cellHeight } = metrics;
   const { refreshControl, contentContainerStyle } = useScrollProps(queries);
-  const [scrollX] = useState(() => new Animated.Value(0));
+  const [horizontalScroll] = useState(createScrollBinding);
   const scrollRef = useRef(null);
   const hasScrolledRef = useRef(false);
   const timeLabels = rows.map(({ start }) => formatTime(start, timezone));
@@ -97,7 +105,7 @@ export function SlotGrid({ courts, rows, timezone, initialRowIndex, isLoading, q
 
   return (
     <View style={tw`flex-1`}>
-      <CourtNames courts={courts} scrollX={scrollX} metrics={metrics} />
+      <CourtNames courts={courts} translateX={horizontalScroll.translateX} metrics={metrics} />
       <ScrollView
         ref={scrollRef}
         refreshControl={refreshControl}
@@ -115,9 +123,8 @@ export function SlotGrid({ courts, rows, timezone, initialRowIndex, isLoading, q
           windowSize={3}
           showsHorizontalScrollIndicator={false}
           scrollEventThrottle={16}
-          onScroll={Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], {
-            useNativeDriver: true,
-          })}
+          onScroll={horizontalScroll.onScroll}
+          style={tw`flex-1`}
           contentContainerStyle={{ paddingRight: PAGE_PADDING - CELL_GAP }}
         />
       </ScrollView>

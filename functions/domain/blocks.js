@@ -3,7 +3,7 @@ import { dateSchema, idSchema, reasonSchema } from './fields.js';
 import { MAX_COURT_COUNT } from './limits.js';
 import { timeSchema } from './schedule.js';
 import { hasEnded, rangesOverlap, resolveLocalRange } from './slots.js';
-import { addDays, countDaysBetween } from './time.js';
+import { addDays, countDaysBetween, getLocalDate } from './time.js';
 
 export const MAX_BLOCK_COUNT = 200;
 export const MAX_SERIES_DAYS = 366;
@@ -69,8 +69,11 @@ export const filterCoveringOccurrences = (occurrences, slot) =>
 
 /** Drops the dates whose occurrence has ended, and the blocks with no date left. */
 export function dropEndedOccurrences(blocks, timezone, now) {
+  const today = getLocalDate(now, timezone);
+  // The date comparison avoids most timezone conversions, which are slow on Hermes.
+  const isUpcoming = (block, date) => date > today || !hasEnded(getOccurrence(block, date, timezone), now);
   return blocks.flatMap((block) => {
-    const firstIndex = block.dates.findIndex((date) => !hasEnded(getOccurrence(block, date, timezone), now));
+    const firstIndex = block.dates.findIndex((date) => isUpcoming(block, date));
     return firstIndex === -1 ? [] : [{ ...block, dates: block.dates.slice(firstIndex) }];
   });
 }

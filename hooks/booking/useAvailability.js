@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useMember } from '../../context/AccountContext.js';
 import { getBlocksSource, getDaySource, getDaysSource } from '../../firebase/bookingSources.js';
 import { buildDayRows, findFreeCell } from '../../functions/domain/availability.js';
+import { dropEndedOccurrences } from '../../functions/domain/blocks.js';
 import { findCourt } from '../../functions/domain/schedule.js';
 import { findSlot } from '../../functions/domain/slots.js';
 import { useLiveQuery } from '../useLiveQuery.js';
@@ -10,10 +11,18 @@ import { useAllowance } from './useBookings.js';
 
 const NO_BLOCKS = [];
 
+/** `data` is the arena's blocks, without the occurrences that have ended. */
 export function useBlocks() {
-  const { arenaId } = useMember();
+  const { arenaId, timezone } = useMember();
+  const now = useNow();
   const query = useLiveQuery(getBlocksSource(arenaId), { isPinned: true });
-  return query.data === undefined ? query : { ...query, data: query.data?.blocks ?? NO_BLOCKS };
+  return useMemo(
+    () =>
+      query.data === undefined
+        ? query
+        : { ...query, data: dropEndedOccurrences(query.data?.blocks ?? [], timezone, now) },
+    [query, timezone, now],
+  );
 }
 
 /** Returns the live grid of `date`. Until `isLoaded`, `rows` has the right shape but not the right states. */

@@ -15,10 +15,11 @@ import { BlockSlotButton } from './BlockSlotButton.jsx';
 import { WatchButton } from './WatchButton.jsx';
 
 /** A slot that another member holds. Only an organizer sees who. */
-export function BookedSlotSheet({ cell, onClose }) {
+export function BookedSlotSheet({ cell, hasComeFree = false, onBook, onClose }) {
   const { arena, isOrganizer, getPlayerName } = useMember();
   const bookingQuery = useSlotBooking(cell);
   const [bookingToCancel, setBookingToCancel] = useState(null);
+  const courtName = getCourtName(arena, cell.courtId);
   const isWatching = cell.state === 'watching';
 
   function renderOwner() {
@@ -43,8 +44,16 @@ export function BookedSlotSheet({ cell, onClose }) {
   }
 
   if (bookingToCancel) return <OrganizerCancelSheet booking={bookingToCancel} onClose={onClose} />;
+  if (hasComeFree) {
+    return (
+      <BottomSheet title={`${courtName} has come free`} onClose={onClose}>
+        <SlotSummary slot={cell} />
+        <Button label="Continue to book" onPress={onBook} />
+      </BottomSheet>
+    );
+  }
   return (
-    <BottomSheet title={`${getCourtName(arena, cell.courtId)} is booked`} onClose={onClose}>
+    <BottomSheet title={`${courtName} is booked`} onClose={onClose}>
       <SlotSummary slot={cell} />
       {isOrganizer && (
         <QueryView queries={[bookingQuery]} skeletonRowCount={1}>

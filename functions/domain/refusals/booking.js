@@ -18,7 +18,7 @@ export const bookingRefusals = {
     'A booking can only be linked to an accepted challenge that is still to be played.',
   'link-exists': 'You’ve already linked a booking to this challenge.',
   'link-after-deadline': 'That slot ends after the challenge’s deadline. Pick an earlier one.',
-  'watch-limit': `You can watch up to ${MAX_WATCH_COUNT} slots. Stop watching one first.`,
+  'watch-limit': `You can watch up to ${MAX_WATCH_COUNT} slots. Stop watching one in My bookings first.`,
   'watch-slot-free': 'That slot isn’t booked any more.',
   'watch-own-booking': 'That booking is already yours.',
   'bookings-affected': ({ bookings }) => `This cancels ${formatCount(bookings.length, 'booking')}.`,

@@ -18,8 +18,8 @@ export const createBlock = {
   input: blockInputSchema.safeExtend({ blockId: idSchema, confirmedBookingIds: confirmedBookingIdsSchema }),
   async run(context, { blockId, confirmedBookingIds, ...blockInput }) {
     const { arena, now } = context;
-    const blocks = await readUpcomingBlocks(context);
-    if (blocks.some(({ id }) => id === blockId)) return;
+    // A resend replaces the block, because the organizer may have edited the form after a lost reply.
+    const blocks = (await readUpcomingBlocks(context)).filter(({ id }) => id !== blockId);
 
     const [block] = dropEndedOccurrences([buildBlock(blockId, blockInput)], arena.timezone, now);
     if (!block) throw new Refusal('block-ended');

@@ -1,4 +1,5 @@
 import { listUpcomingBookings } from '../../domain/allowance.js';
+import { DAY_MS } from '../../domain/time.js';
 import { getArenaCollection } from '../core/documents.js';
 import { writeChallengeLink } from './challengeLinks.js';
 import { getAllowanceRef, getSlotRef, markSlotsBooked } from './documents.js';
@@ -15,7 +16,11 @@ export function writeBooking(context, { slot, userId, allowance, challengeId }) 
   const booking = { id: bookingRef.id, ...fields };
 
   // Never read first: a read lock would queue the losers of a race, where `create` fails them at once.
-  transaction.create(getSlotRef(context, slot), { bookingId: booking.id, watcherIds: [], expiresAt: end });
+  transaction.create(getSlotRef(context, slot), {
+    bookingId: booking.id,
+    watcherIds: [],
+    expiresAt: end + DAY_MS,
+  });
   transaction.create(bookingRef, { ...fields, date, status: 'active', cancelReason: null, createdAt: now });
   markSlotsBooked(context, [slot]);
 
