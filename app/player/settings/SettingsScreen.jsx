@@ -21,10 +21,9 @@ export function SettingsScreen({ navigation }) {
         {() => (
           <>
             <ListRow
-              aria-label={`Edit profile: ${profile.displayName}`}
               leading={<Avatar isViewer name={profile.displayName} size={48} />}
               title={profile.displayName}
-              subtitle={email ?? 'Edit profile'}
+              subtitle="Edit profile"
               onPress={() => navigation.navigate('EditProfile')}
             />
             <ArenaSection />
@@ -38,7 +37,12 @@ export function SettingsScreen({ navigation }) {
           title="Your data and credits"
           onPress={() => navigation.navigate('DataAndCredits')}
         />
-        <ListRow icon="log-out" title="Sign out" onPress={() => setIsConfirmingSignOut(true)} />
+        <ListRow
+          icon="log-out"
+          title="Sign out"
+          subtitle={email}
+          onPress={() => setIsConfirmingSignOut(true)}
+        />
         <ListRow icon="trash" title="Delete account" onPress={() => navigation.navigate('DeleteAccount')} />
       </Section>
       {isConfirmingSignOut && <SignOutSheet onClose={() => setIsConfirmingSignOut(false)} />}

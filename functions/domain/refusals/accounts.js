@@ -3,7 +3,7 @@ import { formatDuration } from '../timeLabels.js';
 
 export const accountsRefusals = {
   'code-wrong': ({ remainingTryCount }) =>
-    `That code isn’t right. Check the newest e-mail: ${formatCount(remainingTryCount, 'try', 'tries')} left.`,
+    `That code isn’t right. You have ${formatCount(remainingTryCount, 'try', 'tries')} left.`,
   'code-expired': 'That code has expired. Ask for a new one.',
   'code-locked': 'Too many wrong tries. Ask for a new code.',
   'code-not-sent': 'We couldn’t send the e-mail. Check the address and try again.',

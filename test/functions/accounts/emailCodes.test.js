@@ -6,12 +6,17 @@ import { getCallerNetwork } from '../../../functions/handlers/accounts/callerNet
 import { getEmailCodeRef } from '../../../functions/handlers/accounts/emailCodes.js';
 import { NETWORK_LIMIT } from '../../../functions/handlers/accounts/rateLimits.js';
 import { assertRefused, createTestBackend } from '../../support/testBackend.js';
-import { createEmail, readTokenUserId, requestCode, signInWithCode, verifyCode } from './signInFixtures.js';
+import {
+  createEmail,
+  getWrongCode,
+  readTokenUserId,
+  requestCode,
+  signInWithCode,
+  verifyCode,
+} from './signInFixtures.js';
 
 const backend = createTestBackend();
 const MIDNIGHT = Date.UTC(2030, 0, 1);
-
-const getWrongCode = (code) => (code === '000000' ? '000001' : '000000');
 
 async function issueTestCode(overrides) {
   const email = createEmail();

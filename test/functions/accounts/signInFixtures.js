@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 export const createEmail = (domain = 'example.com') => `${randomUUID()}@${domain}`;
 
+export const getWrongCode = (code) => (code === '000000' ? '000001' : '000000');
+
 /** Runs `issueEmailCode`, and returns the code in the last mail. */
 export async function requestCode(backend, email, overrides) {
   await backend.runCommand(null, 'issueEmailCode', { email, requestId: randomUUID() }, overrides);
