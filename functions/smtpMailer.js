@@ -13,7 +13,8 @@ const TIMEOUTS = {
 /**
  * @typedef {object} Mailer
  * @property {(to: string, subject: string, body: string) => Promise<void>} send
- *   Sends plain text to one address. Rejects if the message was not accepted for delivery.
+ *   Sends plain text to one address. If the message is not accepted, rejects with an error that has
+ *   Nodemailer's `code` and, after an SMTP reply, its `responseCode`.
  */
 
 /**

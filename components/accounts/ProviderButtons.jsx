@@ -25,7 +25,7 @@ export function ProviderButtons({ command }) {
       {providers.map(({ name, label, icon }) => (
         <Button
           key={name}
-          variant="secondary"
+          variant="monochrome"
           icon={icon}
           label={label}
           disabled={command.isPending}

@@ -42,7 +42,7 @@ export const issueEmailCode = {
     const codeRef = getEmailCodeRef(context, email);
     const previousCode = (await codeRef.get()).data();
     if (previousCode?.requestId === requestId && previousCode.expiresAt > context.now) return null;
-    await enforceNetworkLimit(context);
+    await enforceNetworkLimit(context, context.headers);
     await enforceAddressLimits(context, email);
 
     // Sent before it is stored, so that a failed send leaves the previous code valid.

@@ -24,8 +24,8 @@ async function enforceLimit(context, { maxCount, windowMs, reason }, subject) {
   if (counter.get('count') > maxCount) throw new Refusal(reason, { retryAfterMs: windowEnd - context.now });
 }
 
-export const enforceNetworkLimit = (context) =>
-  enforceLimit(context, NETWORK_LIMIT, getCallerNetwork(context.headers));
+export const enforceNetworkLimit = (context, headers) =>
+  enforceLimit(context, NETWORK_LIMIT, getCallerNetwork(headers));
 
 export async function enforceAddressLimits(context, email) {
   for (const limit of ADDRESS_LIMITS) await enforceLimit(context, limit, email);

@@ -43,7 +43,7 @@ async function handleStart(context, request, response) {
 
   try {
     const provider = requireProvider(context, query.provider);
-    await enforceNetworkLimit(context);
+    await enforceNetworkLimit(context, request.headers);
     const rawNonce = generateToken();
     const expiresAt = context.now + STATE_LIFETIME_MS;
     const state = await issueToken(context, 'signInStates', { ...query, rawNonce, expiresAt });

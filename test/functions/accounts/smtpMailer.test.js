@@ -76,3 +76,9 @@ for (const [description, options, expectedCode] of [
     await assert.rejects(mailer.send('ana@example.com', 'Subject', 'Body'), { code: expectedCode });
   });
 }
+
+test('rejects with the reply code when the server refuses the recipient', async (testContext) => {
+  const onRcptTo = (address, session, callback) => callback(new Error('No such user'));
+  const { mailer } = await startLoopbackServer(testContext, { serverOptions: { onRcptTo } });
+  await assert.rejects(mailer.send('ana@example.com', 'Subject', 'Body'), { responseCode: 550 });
+});

@@ -31,7 +31,9 @@ async function callEndpoint(request, overrides) {
       Object.assign(result, { status, url, parameters: Object.fromEntries(new URLSearchParams(query)) });
     },
   };
-  await socialSignIn.run(backend.createContext({ settings, ...overrides }), request, response);
+  // Unlike a command's context, an endpoint's has no `headers`.
+  const context = backend.createContext({ settings, headers: undefined, ...overrides });
+  await socialSignIn.run(context, { headers: {}, ...request }, response);
   return result;
 }
 
