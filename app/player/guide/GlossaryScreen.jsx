@@ -38,6 +38,9 @@ export function GlossaryScreen() {
   async function scrollToLetter(letter) {
     const index = GLOSSARY_ROWS.findIndex((row) => row.letter === letter);
     await listRef.current.scrollToIndex({ index, animated: false });
+    // scrollToIndex stops short of the bottom padding, which would leave the last entries under the tab bar.
+    const list = listRef.current;
+    list?.scrollToOffset({ offset: list.getFirstItemOffset() + list.getLayout(index).y, animated: false });
     setActiveLetter(letter);
   }
 

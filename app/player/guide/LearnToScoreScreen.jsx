@@ -43,19 +43,16 @@ export function LearnToScoreScreen() {
 
   const controls = (
     <View style={tw`flex-row items-center gap-2`}>
-      {isOver ? (
-        <Button label="New match" onPress={restartMatch} style={tw`flex-1`} />
-      ) : (
-        PLAYERS.map((player) => (
-          <Button
-            key={player}
-            isCompact
-            label={`Point ${PLAYER_NAMES[player]}`}
-            onPress={() => awardPoint(player)}
-            style={tw`flex-1 min-h-12`}
-          />
-        ))
-      )}
+      {PLAYERS.map((player) => (
+        <Button
+          key={player}
+          isCompact
+          label={`Point ${PLAYER_NAMES[player]}`}
+          disabled={isOver}
+          onPress={() => awardPoint(player)}
+          style={tw`flex-1 min-h-12`}
+        />
+      ))}
       <IconButton icon="arrow-undo" label="Undo last point" disabled={!canUndo} onPress={undoPoint} />
     </View>
   );
@@ -78,7 +75,11 @@ export function LearnToScoreScreen() {
           {preventScoreWrapping(explainCall(scoreboard, format))}
         </AppText>
       </Card>
-      {!isOver && <NextServe scoreboard={scoreboard} format={format} />}
+      {isOver ? (
+        <Button label="New match" onPress={restartMatch} />
+      ) : (
+        <NextServe scoreboard={scoreboard} format={format} />
+      )}
       <Section title="Jump to">
         <View style={tw`flex-row flex-wrap gap-2.5`}>
           {Object.entries(PRESET_LABELS).map(([preset, label]) => (

@@ -33,7 +33,7 @@ const DESCRIPTION =
 const getEndColor = (areEndsSwapped) => (areEndsSwapped ? COLORS.court : COLORS.line);
 const formatSpan = ({ firstGame, lastGame }) =>
   firstGame === lastGame ? `${firstGame}` : `${firstGame}, ${lastGame}`;
-const getSpanWidth = (span) => Math.max(20, formatSpan(span).length * 7);
+const getSpanWidth = (span) => 11 + formatSpan(span).length * 4.8;
 
 function RestMarker({ x, y }) {
   return <Circle cx={x} cy={y} r={3} fill={COLORS.ball} />;
