@@ -15,7 +15,7 @@ import {
   getCall,
 } from '../../../utils/guide/scoreCalls.js';
 
-const { deuce, tiebreak, oneSetAll } = SCOREBOARD_PRESETS;
+const { deuce, fiveGamesAll, tiebreak, oneSetAll } = SCOREBOARD_PRESETS;
 const scorePoints = (winners, start = INITIAL_SCOREBOARD) => playPoints(start, [...winners]);
 const scoreGames = (winners, start = INITIAL_SCOREBOARD) => playGames(start, [...winners]);
 
@@ -49,6 +49,7 @@ describe('explainCall', () => {
     ['a set point', scorePoints('bbbbbb', tiebreak), /^Set point.*Billie/],
     ['a match point', scorePoints('aaa', scoreGames('aaaaa', oneSetAll)), /^Match point.*Alex/],
     ['the lead in games', scoreGames('abb'), /^Billie leads 2–1/],
+    ['both endings of a set at 6–5', scoreGames('a', fiveGamesAll), /7–5, or goes to a tiebreak/],
     ['the start of a tiebreak', tiebreak, /tiebreak to 7 points/],
     ['the final score from the winner’s side', scoreGames('bbbbbb', oneSetAll), /^Billie wins 4–6 6–3 6–0/],
   ];
