@@ -42,7 +42,7 @@ function TabItem({ name, icon, badgeCount, isSelected, onPress }) {
   );
 }
 
-export function FloatingTabBar({ state, navigation, insets, icons, badgeCounts }) {
+export function FloatingTabBar({ state, navigation, insets, icons, badgeCounts = {} }) {
   function selectTab(route, isSelected) {
     const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
     if (!isSelected && !event.defaultPrevented) navigation.navigate(route.name);

@@ -4,7 +4,9 @@ import { IconButton } from '../../components/IconButton.jsx';
 import { Page } from '../../components/Page.jsx';
 import { QueryView } from '../../components/QueryView.jsx';
 import { useAccount } from '../../context/AccountContext.js';
+import { MembershipEndNotice } from './MembershipStatus.jsx';
 import { getFirstName } from '../../functions/domain/text.js';
+import { MembershipEndNotice } from './MembershipStatus.jsx';
 
 /** Replaces a members-only screen while the arena loads, or when the user has none. */
 export function NoArenaScreen() {
@@ -26,6 +28,7 @@ export function NoArenaScreen() {
       }
       queries={queries}
     >
+      <MembershipEndNotice />
       <QueryView queries={[...queries, ...memberQueries]}>
         {() =>
           membership?.status === 'pending' ? (
