@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { createRootComponent } from './app/createRootComponent.jsx';
+import { ArenaMap } from './device/ArenaMap.jsx';
 import { createNotifier } from './device/notifier.js';
 import { secureStore } from './device/secureStore.js';
 import { readSettings } from './device/settings.js';
@@ -13,7 +14,7 @@ function createServices() {
   const settings = readSettings();
   const firebase = createFirebaseClient(settings, createAuthPersistence(secureStore));
   const notifier = createNotifier(NOTIFIER_FACTORIES, { settings, firebase });
-  return { settings, firebase, secureStore, notifier };
+  return { settings, firebase, secureStore, notifier, ArenaMap };
 }
 
 registerRootComponent(createRootComponent(createServices));

@@ -1,5 +1,6 @@
 import { createNavigationContainerRef } from '@react-navigation/native';
 import { browserSessionPersistence } from 'firebase/auth';
+import { BrowserMap } from './BrowserMap.jsx';
 import { createBrowserSecureStore } from './browserSecureStore.js';
 import { signInAsUser } from './demoSignIn.js';
 import { createEmulatorServices } from './emulatorServices.js';
@@ -27,5 +28,5 @@ export async function createBrowserServices() {
   await consumeSignInParameter(services.firebase);
   // Lets a test change screens without the cost of a page load.
   window.navigationRef = navigationProps.ref;
-  return { ...services, secureStore, navigationProps };
+  return { ...services, secureStore, navigationProps, ArenaMap: BrowserMap };
 }

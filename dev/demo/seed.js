@@ -1,9 +1,11 @@
 import { runWithoutTriggers } from '../../test/emulator/launcher.js';
 import { seedClub } from './arenas.js';
+import { seedSeasons } from './matches.js';
 
 /** Creates the demo club through the real handlers. Its past events are not announced. */
 export const seedDemo = (backend) =>
   runWithoutTriggers(async () => {
-    await seedClub(backend, Date.now());
+    const club = await seedClub(backend, Date.now());
+    await seedSeasons(backend, club);
     await backend.db.recursiveDelete(backend.db.collection('notifications'));
   });

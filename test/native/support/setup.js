@@ -23,6 +23,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 64 }),
 }));
 
+jest.mock('expo-location', () => ({ requestForegroundPermissionsAsync: async () => ({ granted: false }) }));
+
 jest.mock('expo-network', () => ({
   useNetworkState: () => ({ isConnected: true }),
   addNetworkStateListener: () => ({ remove() {} }),
