@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { findFixture } from '../../functions/domain/bracket.js';
 import { addDays, getLocalDate } from '../../functions/domain/time.js';
-import { parseSets } from './scores.js';
+import { PLAYER_A_WINS } from './ladderClub.js';
 
 /** Returns a valid input of `tournaments.create`, whose entries close about two days after `now`. */
 export function createTournamentInput(overrides = {}, now = Date.now()) {
@@ -46,7 +46,7 @@ export async function createTestTournament(club, { entrantIds = [], now = Date.n
     /** Player A of the fixture posts a win. Returns the match id. */
     async postWin(round, slot) {
       const { matchId, playerAId } = await readFixture(round, slot);
-      await club.runCommand(playerAId, 'postResult', { matchId, sets: parseSets('6-4 6-3') });
+      await club.runCommand(playerAId, 'postResult', { matchId, sets: PLAYER_A_WINS });
       return matchId;
     },
   };
