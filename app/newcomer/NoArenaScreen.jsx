@@ -4,7 +4,6 @@ import { IconButton } from '../../components/IconButton.jsx';
 import { Page } from '../../components/Page.jsx';
 import { QueryView } from '../../components/QueryView.jsx';
 import { useAccount } from '../../context/AccountContext.js';
-import { MembershipEndNotice } from './MembershipStatus.jsx';
 import { getFirstName } from '../../functions/domain/text.js';
 import { MembershipEndNotice } from './MembershipStatus.jsx';
 
