@@ -24,7 +24,7 @@ export function Page({
 }) {
   const { top } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
-  const scrollProps = useScrollProps(queries);
+  const scrollProps = useScrollProps(queries, { hasFooter: Boolean(footer) });
 
   return (
     <KeyboardAvoidingView behavior="padding" style={tw`flex-1 bg-gray-50`}>

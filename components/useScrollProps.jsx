@@ -13,7 +13,7 @@ export function useBottomInset() {
 }
 
 /** Returns the props of a page's scroll view: padding, keyboard handling and pull-to-refresh of `queries`. */
-export function useScrollProps(queries) {
+export function useScrollProps(queries, { hasFooter = false } = {}) {
   const bottomInset = useBottomInset();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
@@ -28,7 +28,7 @@ export function useScrollProps(queries) {
     contentContainerStyle: {
       paddingHorizontal: PAGE_PADDING,
       paddingTop: PAGE_PADDING,
-      paddingBottom: PAGE_PADDING + bottomInset,
+      paddingBottom: PAGE_PADDING + (hasFooter ? 0 : bottomInset),
     },
     refreshControl:
       queries.length > 0 ? (

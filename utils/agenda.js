@@ -30,7 +30,7 @@ function describeChallenge(challenge, opponentName, { userId, arena }) {
 function describeResult(match, opponentName, { userId }) {
   const subtitle = `You ${match.winnerId === userId ? 'won' : 'lost'} · ${formatScore(match, getSide(match, userId))}`;
   if (match.requiredAction === 'review')
-    return { kind: 'review', title: `Check your result with ${opponentName}`, subtitle };
+    return { kind: 'review', title: `Check result v ${opponentName}`, subtitle };
   if (match.requiredAction === 'agree')
     return { kind: 'review', title: `${opponentName} sent a friendly score`, subtitle };
   if (match.status === 'disputed')
