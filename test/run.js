@@ -3,6 +3,7 @@ import { seedDemo } from '../dev/demo/seed.js';
 import { startEmulators } from './emulator/launcher.js';
 import { findChromium, PrerequisiteError } from './emulator/prerequisites.js';
 import { runLauncher, startProcess } from './emulator/processes.js';
+import { writeDemoSnapshot } from './support/demoSnapshot.js';
 import { exportWebApp, serveWebApp } from './support/webApp.js';
 
 // Differs from the ports of `npm run dev`, so that both can run at once.
@@ -14,11 +15,13 @@ const runProgram = (command, ...commandArguments) =>
 const runNodeTests = (directory) =>
   runProgram('node', '--test', '--test-concurrency=2', '--test-reporter=spec', directory);
 
+const backend = connectDemoBackend();
+
 let emulatorStart;
 const requireEmulators = () => (emulatorStart ??= startEmulators());
 
 let demoSeed;
-const requireDemoClub = () => (demoSeed ??= requireEmulators().then(() => seedDemo(connectDemoBackend())));
+const requireDemoClub = () => (demoSeed ??= requireEmulators().then(() => seedDemo(backend)));
 
 const SUITES = {
   lint: () => runProgram('npm', 'run', '--silent', 'lint'),
@@ -31,7 +34,11 @@ const SUITES = {
     await requireEmulators();
     await runNodeTests('test/functions');
   },
-  native: () => runProgram('jest'),
+  async native() {
+    await requireDemoClub();
+    await writeDemoSnapshot(backend);
+    await runProgram('jest');
+  },
   async acceptance() {
     findChromium();
     await Promise.all([requireDemoClub(), exportWebApp()]);
@@ -41,7 +48,8 @@ const SUITES = {
 };
 
 await runLauncher(async () => {
-  const suiteNames = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(SUITES);
+  const isFullRun = process.argv.length === 2;
+  const suiteNames = isFullRun ? Object.keys(SUITES) : process.argv.slice(2);
   for (const suiteName of suiteNames) {
     if (!Object.hasOwn(SUITES, suiteName))
       throw new PrerequisiteError(
@@ -51,4 +59,6 @@ await runLauncher(async () => {
     await SUITES[suiteName]();
     console.log(`\nSuite "${suiteName}" passed in ${Math.round((Date.now() - startTime) / 1000)} s.\n`);
   }
+  // Only a full run has sent every query.
+  if (isFullRun) await runNodeTests('test/indexes');
 });

@@ -1,8 +1,13 @@
+import { fileURLToPath } from 'node:url';
 import { getPorts, PROJECT_ID } from '../../dev/ports.js';
 
 const DEFAULT_APP_PORT = 8081;
 
 export const getLocalPorts = () => getPorts(Number(process.env.PORT ?? DEFAULT_APP_PORT));
+
+/** Holds the running emulators' generated config and logs. */
+export const getEmulatorDirectory = () =>
+  fileURLToPath(new URL(`../../.build/emulators-${getLocalPorts().app}`, import.meta.url));
 
 export const getFunctionUrl = (functionName) =>
   `http://127.0.0.1:${getLocalPorts().functions}/${PROJECT_ID}/us-central1/${functionName}`;

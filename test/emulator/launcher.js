@@ -1,9 +1,9 @@
 import { createWriteStream } from 'node:fs';
-import { mkdir, writeFile } from 'node:fs/promises';
+import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { join, relative } from 'node:path';
 import { createInterface } from 'node:readline';
 import { PROJECT_ID } from '../../dev/ports.js';
-import { getLocalPorts, setEmulatorEnvironment } from './environment.js';
+import { getEmulatorDirectory, getLocalPorts, setEmulatorEnvironment } from './environment.js';
 import { PrerequisiteError, requireFreePorts, requireProgram } from './prerequisites.js';
 import { ROOT_DIRECTORY, startProcess } from './processes.js';
 
@@ -50,7 +50,8 @@ export async function startEmulators({ host = '127.0.0.1' } = {}) {
   await requireFreePorts(ports);
   setEmulatorEnvironment();
 
-  const configDirectory = join(ROOT_DIRECTORY, '.build', `emulators-${ports.app}`);
+  const configDirectory = getEmulatorDirectory();
+  await rm(configDirectory, { recursive: true, force: true });
   await mkdir(configDirectory, { recursive: true });
   await writeFile(
     join(configDirectory, 'firebase.json'),

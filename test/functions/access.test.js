@@ -5,6 +5,7 @@ import { createFunctions } from '../../functions/createFunctions.js';
 import { getCallableName } from '../../functions/domain/commandNames.js';
 import { REFUSAL_MESSAGES } from '../../functions/domain/refusals/index.js';
 import { COMMANDS } from '../../functions/handlers/registry.js';
+import { COLLECTION_ROWS } from '../rules/collectionTable.js';
 import { dumpDatabase, restoreDatabase } from '../support/databaseDump.js';
 import { importTable } from '../support/importTable.js';
 import { listMalformedInputs } from '../support/malformedInputs.js';
@@ -12,6 +13,10 @@ import { createTestBackend } from '../support/testBackend.js';
 import { createTestClub } from '../support/testClub.js';
 
 const ACCESS_ROWS = await importTable(new URL('access/', import.meta.url), 'accessRows');
+
+const getCollectionName = (documentPath) => documentPath.split('/').at(-2);
+
+const TESTED_COLLECTION_NAMES = COLLECTION_ROWS.map(({ path }) => getCollectionName(path));
 
 const NON_MEMBER_REASONS = {
   signedOut: 'signed-out',
@@ -128,6 +133,14 @@ for (const row of ACCESS_ROWS) {
       const reason = await getRefusalReason(sendCommand(call.userId, row.command, call.data));
       assert.equal(reason, row.repeatRefusal ?? 'accepted');
       if (!row.isRepeatEffective) assert.deepEqual(await dumpDatabase(backend), documents);
+    });
+
+    test('has written only to collections of the rules table', async () => {
+      const collectionNames = (await dumpDatabase(backend)).map(({ name }) => getCollectionName(name));
+      assert.deepEqual(
+        collectionNames.filter((name) => !TESTED_COLLECTION_NAMES.includes(name)),
+        [],
+      );
     });
   });
 }

@@ -23,6 +23,8 @@ export const COLLECTION_ROWS = [
   { path: 'deletedUsers/sample', readers: [] },
   { path: 'emailCodes/sample', readers: [] },
   { path: 'rateLimits/sample', readers: [] },
+  { path: 'signInStates/sample', readers: [] },
+  { path: 'signInTickets/sample', readers: [] },
   { path: ARENA_PATH, data: { hidden: false }, readers: SIGNED_IN_CALLERS, listers: [] },
   { path: 'arenas/hidden', data: { hidden: true }, readers: [] },
   { path: `${ARENA_PATH}/standings/current`, readers: MEMBERS },

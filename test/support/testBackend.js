@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
 import { REFUSAL_MESSAGES } from '../../functions/domain/refusals/index.js';
 import { connectBackend } from '../emulator/backend.js';
+import { createTestProjectId } from '../emulator/testProjects.js';
 
 /** Returns a backend on a new, empty project, where no trigger fires. `sentMail` collects its mail. */
 export function createTestBackend() {
@@ -11,7 +11,7 @@ export function createTestBackend() {
       sentMail.push({ to, subject, body });
     },
   };
-  return { ...connectBackend(`demo-test-${randomUUID().slice(0, 8)}`, mailer), sentMail };
+  return { ...connectBackend(createTestProjectId(), mailer), sentMail };
 }
 
 /** Asserts that `promise` rejects with a Refusal of `expectedReason`, and returns its `details`. */
