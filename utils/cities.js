@@ -1,6 +1,7 @@
 import { toSearchKey } from '../functions/domain/text.js';
 
 const MAX_RESULT_COUNT = 12;
+const MAX_WORD_COUNT = 6;
 
 /** Expands content/cities.json, whose rows are ordered by population, largest first. */
 export function decodeCities({ regions, timezones, rows }) {
@@ -32,22 +33,26 @@ const MATCHERS = [
   ({ aliasKeys }, queryKey) => aliasKeys.includes(queryKey),
   ({ nameKey }, queryKey) => nameKey.startsWith(queryKey),
   ({ nameKey }, queryKey) => hasWordPrefix(nameKey, queryKey),
-  ({ aliasKeys }, queryKey) => aliasKeys.some((key) => key.startsWith(queryKey)),
   matchesNameAndRegion,
 ];
 
+// A fallback only: aliases are not displayed, so these results would look unrelated beside the others.
+const matchesAliasPrefix = ({ aliasKeys }, queryKey) => aliasKeys.some((key) => key.startsWith(queryKey));
+
+function findMatches(cities, queryKey) {
+  const matches = MATCHERS.flatMap((isMatch) => cities.filter((city) => isMatch(city, queryKey)));
+  return matches.length > 0
+    ? [...new Set(matches)]
+    : cities.filter((city) => matchesAliasPrefix(city, queryKey));
+}
+
 /** Returns the best matches for `query`, ignoring case, accents and punctuation. Larger cities break ties. */
 export function searchCities(cities, query) {
-  const queryKey = toSearchKey(query);
-  if (!queryKey) return [];
-  const matches = new Set();
-  for (const isMatch of MATCHERS) {
-    for (const city of cities) {
-      if (isMatch(city, queryKey)) matches.add(city);
-      if (matches.size === MAX_RESULT_COUNT) return [...matches];
-    }
-  }
-  if (matches.size > 0) return [...matches];
+  const words = toSearchKey(query).split(' ', MAX_WORD_COUNT).filter(Boolean);
   // The list has no state or province names, so 'austin texas' is retried as 'austin'.
-  return searchCities(cities, queryKey.split(' ').slice(0, -1).join(' '));
+  for (let wordCount = words.length; wordCount > 0; wordCount -= 1) {
+    const matches = findMatches(cities, words.slice(0, wordCount).join(' '));
+    if (matches.length > 0) return matches.slice(0, MAX_RESULT_COUNT);
+  }
+  return [];
 }

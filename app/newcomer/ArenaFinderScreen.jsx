@@ -13,6 +13,8 @@ import { Skeleton } from '../../components/Skeleton.jsx';
 import { useNearbyArenas } from '../../hooks/arenas/useArenas.js';
 import { useDeviceLocation } from '../../hooks/arenas/useDeviceLocation.js';
 import { LOCATION_FAILURE_MESSAGES } from '../../utils/arenaLabels.js';
+import { getCities } from '../../utils/bundledCities.js';
+import { searchCities } from '../../utils/cities.js';
 import { MembershipEndNotice, PendingRequestRow } from './MembershipStatus.jsx';
 
 function LocationStatus({ failure, onRetry }) {
@@ -54,6 +56,11 @@ export function ArenaFinderScreen({ navigation }) {
     setSearchText('');
   }
 
+  function selectFirstCity() {
+    const [firstCity] = searchCities(getCities(), searchText);
+    if (firstCity) selectCity(firstCity);
+  }
+
   function clearCity() {
     setCity(null);
     requestLocation();
@@ -81,7 +88,14 @@ export function ArenaFinderScreen({ navigation }) {
           onPress={() => navigation.navigate('Settings')}
         />
       }
-      headerContent={<SearchField label="Search by city" value={searchText} onChange={setSearchText} />}
+      headerContent={
+        <SearchField
+          label="Search by city"
+          value={searchText}
+          onChange={setSearchText}
+          onSubmitEditing={selectFirstCity}
+        />
+      }
       footer={
         !isSearching && (
           <ButtonRow>

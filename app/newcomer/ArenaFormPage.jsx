@@ -26,9 +26,7 @@ export function ArenaFormPage({ form, arenaId, commandName, submitLabel, onSaved
       {...pageProps}
       footer={
         <>
-          {Object.keys(errors).length > 0 && (
-            <Notice tone="error" message="Check the fields marked in red." />
-          )}
+          {Object.keys(errors).length > 0 && <Notice tone="error" message="Check the marked fields above." />}
           <CommandFeedback commands={[saveArena]} />
           <CommandButton
             command={saveArena}

@@ -3,12 +3,11 @@ import { useForm } from 'react-hook-form';
 import { HoursFields } from '../../components/booking/HoursFields.jsx';
 import { EmptyState } from '../../components/EmptyState.jsx';
 import { FormField } from '../../components/forms/FormField.jsx';
-import { SelectField } from '../../components/forms/SelectField.jsx';
+import { TextField } from '../../components/forms/TextField.jsx';
 import { Page } from '../../components/Page.jsx';
 import { useAccount } from '../../context/AccountContext.js';
 import { useToast } from '../../context/ToastContext.js';
 import { newArenaSchema } from '../../functions/domain/arenas.js';
-import { MAX_COURT_COUNT } from '../../functions/domain/limits.js';
 import { getJoinRefusalReason } from '../../functions/domain/memberships.js';
 import { describeRefusal } from '../../functions/domain/refusals/index.js';
 import { useNewId } from '../../hooks/useNewId.js';
@@ -21,16 +20,11 @@ const DEFAULT_VALUES = {
   lat: null,
   lng: null,
   surface: null,
-  courtCount: 2,
+  courtCount: '',
   openTime: '07:00',
   closeTime: '22:00',
   timezone: '',
 };
-
-const COURT_COUNT_OPTIONS = Array.from({ length: MAX_COURT_COUNT }, (_, index) => ({
-  value: index + 1,
-  label: String(index + 1),
-}));
 
 const HEADER = { eyebrow: 'You’ll be its organizer', title: 'Create an', accent: 'arena' };
 
@@ -71,9 +65,9 @@ export function CreateArenaScreen({ navigation }) {
       <FormField
         control={form.control}
         name="courtCount"
-        component={SelectField}
+        component={TextField}
         label="Number of courts"
-        options={COURT_COUNT_OPTIONS}
+        inputMode="numeric"
       />
       <HoursFields control={form.control} />
     </ArenaFormPage>

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { toAsciiDigits } from './digits.js';
 import { createTextSchema, nameSchema } from './fields.js';
 import { MAX_COURT_COUNT, MAX_NAME_LENGTH, MAX_TEXT_LENGTH } from './limits.js';
 import { hoursSchema } from './schedule.js';
@@ -17,12 +18,16 @@ export const arenaDetailsSchema = z.object({
   lng: createCoordinateSchema(180),
 });
 
+const parseTypedNumber = (value) => (typeof value === 'string' ? Number(toAsciiDigits(value)) : value);
+
+const courtCountSchema = z
+  .int('Enter a whole number, such as 4.')
+  .min(1, 'An arena needs at least one court.')
+  .max(MAX_COURT_COUNT, `An arena can have at most ${MAX_COURT_COUNT} courts.`);
+
 export const newArenaSchema = hoursSchema.safeExtend({
   ...arenaDetailsSchema.shape,
-  courtCount: z
-    .int('Enter the number of courts.')
-    .min(1, 'An arena needs at least one court.')
-    .max(MAX_COURT_COUNT, `An arena can have at most ${MAX_COURT_COUNT} courts.`),
+  courtCount: z.preprocess(parseTypedNumber, courtCountSchema),
 });
 
 export const createInitialCourts = (courtCount) =>

@@ -12,6 +12,8 @@ const INVALID_INPUTS = [
   ['an unknown surface', { surface: 'ice' }, 'Choose a surface.'],
   ['a latitude of 91', { lat: 91 }, 'Place the arena on the map.'],
   ['no court', { courtCount: 0 }, 'An arena needs at least one court.'],
+  ['"two" courts', { courtCount: 'two' }, 'Enter a whole number, such as 4.'],
+  ['2.5 courts', { courtCount: '2.5' }, 'Enter a whole number, such as 4.'],
   ['41 courts', { courtCount: 41 }, 'An arena can have at most 40 courts.'],
   ['half an hour of opening time', { closeTime: '07:30' }, 'Stay open for at least an hour.'],
 ];
@@ -30,6 +32,7 @@ test('loosely typed input equals clean input', () => {
   const typedFields = {
     name: '  Parkside   Tennis ',
     address: 'Parkweg\n1',
+    courtCount: ' 2 ',
     openTime: '7',
     closeTime: '10 pm',
   };

@@ -15,6 +15,7 @@ const EXPECTED_FIRST_RESULTS = [
   ['lis', 'Lisbon, Portugal'],
   ['Lisboa', 'Lisbon, Portugal'],
   ['München', 'Munich, Germany'],
+  ['münch', 'Munich, Germany'],
   ['cologne', 'Köln, Germany'],
   ['lodz', 'Łódź, Poland'],
   ['st louis', 'St. Louis, MO, United States'],
