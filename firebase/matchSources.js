@@ -65,13 +65,3 @@ export const getOpponentRecordsSource = (arenaId, userId) => ({
   order: [['matchCount', 'desc']],
   limit: PAGE_SIZE,
 });
-
-/** At most two organizers can have played in a match, so three are enough to find an uninvolved one. */
-export const getOrganizerSampleSource = (arenaId) => ({
-  path: ['memberships'],
-  filters: [
-    ['arenaId', '==', arenaId],
-    ['role', '==', 'organizer'],
-  ],
-  limit: 3,
-});

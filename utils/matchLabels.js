@@ -26,7 +26,7 @@ export function formatLadderMove({ fromClassPos, toClassPos }) {
 const STATUS_DESCRIPTIONS = {
   scheduled: 'No result yet.',
   disputed: 'It doesn’t count until an organizer settles it.',
-  confirmed: 'It counts in the rankings.',
+  confirmed: 'It counts in its season’s rankings.',
   void: 'It doesn’t count in the rankings.',
   declined: 'The score wasn’t agreed, so it doesn’t count.',
   expired: `It wasn’t agreed within ${REVIEW_WINDOW_HOURS} hours.`,

@@ -14,9 +14,7 @@ function EffectRow({ name, effect }) {
   const moveLabel = formatLadderMove(effect);
   return (
     <View style={tw`flex-row items-center gap-2`}>
-      <AppText numberOfLines={2} style={tw`flex-1`}>
-        {name}
-      </AppText>
+      <AppText style={tw`flex-1`}>{name}</AppText>
       <AppText weight="bold">{effect.points > 0 ? `+${effect.points} pts` : '0 pts'}</AppText>
       {moveLabel && (
         <Pill label={moveLabel} tone={effect.toClassPos < effect.fromClassPos ? 'green' : 'gray'} />
@@ -26,10 +24,12 @@ function EffectRow({ name, effect }) {
 }
 
 /** The winner of `match`, and each player's points and ladder move from `effects`. */
-export function EffectsCard({ match, effects }) {
+export function EffectsCard({ match, effects, isPreview = false }) {
   const { userId, getPlayerName } = useMember();
   const { winnerId } = match;
-  const winnerLabel = winnerId === userId ? 'You win' : `${getFirstName(getPlayerName(winnerId))} wins`;
+  const winnerName = winnerId === userId ? 'You' : getFirstName(getPlayerName(winnerId));
+  const presentVerb = winnerId === userId ? 'win' : 'wins';
+  const winnerLabel = `${winnerName} ${isPreview ? presentVerb : 'won'}`;
 
   return (
     <Card tone="green" aria-live="polite" style={tw`gap-1.5`}>

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { useMember } from '../../context/AccountContext.js';
+import { AppText } from '../AppText.jsx';
 import { Button } from '../Button.jsx';
 import { ChoiceField } from '../forms/ChoiceField.jsx';
 import { FormField } from '../forms/FormField.jsx';
@@ -14,6 +15,12 @@ const ENDING_OPTIONS = [...FRIENDLY_ENDING_OPTIONS, { value: 'walkover', label: 
 
 const LOSER_LABELS = { retired: 'Who retired?', walkover: 'Who didn’t play?' };
 
+const HINTS = {
+  played: 'Enter each set from the top row down. Boxes for a tiebreak or a third set appear when needed.',
+  retired: 'Enter the score when play stopped. The last set can be unfinished.',
+  walkover: 'A walkover is a match that never started.',
+};
+
 const GUIDE_LINKS = {
   games: { articleId: 'sets-and-matches', label: 'How sets are scored' },
   tiebreak: { articleId: 'the-tiebreak', label: 'How a tiebreak works' },
@@ -23,7 +30,7 @@ const GUIDE_LINKS = {
 /** Every field of `resultForm`, with its score error. `playerIds` is in row order. */
 export function ResultFields({ resultForm, playerIds, isFriendly, allowMatchTiebreak, onOpenArticle }) {
   const { getPlayerName } = useMember();
-  const { control, values, visibleIssue } = resultForm;
+  const { control, values, visibleIssue, outcome } = resultForm;
   const guideLink = visibleIssue && GUIDE_LINKS[visibleIssue.topic];
   const playerOptions = [
     { value: 'a', label: getPlayerName(playerIds[0]) },
@@ -51,6 +58,7 @@ export function ResultFields({ resultForm, playerIds, isFriendly, allowMatchTieb
       {values.ending !== 'walkover' && (
         <ScoreEditor resultForm={resultForm} playerIds={playerIds} allowMatchTiebreak={allowMatchTiebreak} />
       )}
+      {!visibleIssue && !outcome && <AppText variant="caption">{HINTS[values.ending]}</AppText>}
       {visibleIssue && (
         <View>
           <Notice tone="error" message={visibleIssue.message} />

@@ -30,7 +30,7 @@ export function ResultPreview({ match, isCorrection }) {
 
   return (
     <Section title="What this does">
-      <EffectsCard match={match} effects={effects} />
+      <EffectsCard match={match} effects={effects} isPreview />
       <AppText variant="caption">{isCorrection ? CORRECTION_NOTE : describeNextStep(match, member)}</AppText>
     </Section>
   );

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { tw } from '../../constants/tw.js';
 import { useMember } from '../../context/AccountContext.js';
 import { hasDecidingSet, listVisibleSets } from '../../functions/domain/resultForm.js';
-import { getSetWinner } from '../../functions/domain/score.js';
+import { DECIDING_SET_INDEX, getSetWinner } from '../../functions/domain/score.js';
 import { getFirstName } from '../../functions/domain/text.js';
 import { GAME_KEYS, getScoreFieldName, TIEBREAK_KEYS } from '../../utils/scoreFields.js';
 import { AppText } from '../AppText.jsx';
@@ -32,7 +32,7 @@ export function ScoreEditor({ resultForm, playerIds, allowMatchTiebreak }) {
       label={`${title}, ${getPlayerName(playerIds[rowIndex])}`}
       digits={values.sets[setIndex][key]}
       scoreFocus={scoreFocus}
-      isWinner={getSetWinner(set) === GAME_KEYS[rowIndex]}
+      isWinner={visibleIssue?.setIndex !== setIndex && getSetWinner(set) === GAME_KEYS[rowIndex]}
       hasError={visibleIssue?.setIndex === setIndex}
       tiebreakPoints={tiebreakPoints}
     />
@@ -51,6 +51,7 @@ export function ScoreEditor({ resultForm, playerIds, allowMatchTiebreak }) {
   }
 
   function renderTiebreakRow(visibleSet) {
+    if (!visibleSet.hasTiebreak) return null;
     const title = visibleSet.hasGames ? `Set ${visibleSet.setIndex + 1} tiebreak` : 'Match tiebreak';
     return (
       <View key={title} style={[tw`flex-row items-center gap-1.5`, DIVIDER_STYLE]}>
@@ -72,6 +73,7 @@ export function ScoreEditor({ resultForm, playerIds, allowMatchTiebreak }) {
           .map(({ setIndex }) => `Set ${setIndex + 1}`)}
         renderCell={renderGamesInput}
       />
+      {visibleSets.slice(0, DECIDING_SET_INDEX).map(renderTiebreakRow)}
       {allowMatchTiebreak && hasDecidingSet(values) && (
         <View style={DIVIDER_STYLE}>
           <ChoiceField
@@ -82,7 +84,7 @@ export function ScoreEditor({ resultForm, playerIds, allowMatchTiebreak }) {
           />
         </View>
       )}
-      {visibleSets.filter(({ hasTiebreak }) => hasTiebreak).map(renderTiebreakRow)}
+      {visibleSets.slice(DECIDING_SET_INDEX).map(renderTiebreakRow)}
     </Card>
   );
 }

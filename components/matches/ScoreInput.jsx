@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { TextInput } from 'react-native';
 import { FONT_FAMILIES } from '../../constants/fonts.js';
 import { tw } from '../../constants/tw.js';
@@ -14,11 +14,22 @@ const INPUT_STYLE = {
 /** The input of the form field `name`. `scoreFocus` comes from `useResultForm`. */
 export function ScoreInput({ name, label, digits, scoreFocus, ...cellProps }) {
   const inputRef = useRef(null);
+  const [hasTyped, setHasTyped] = useState(false);
   const isFocused = scoreFocus.focusedName === name;
 
   useEffect(() => {
     if (isFocused) inputRef.current.focus();
   }, [isFocused]);
+
+  function handleChangeText(text) {
+    setHasTyped(true);
+    scoreFocus.onChange(name, text);
+  }
+
+  function handleBlur() {
+    setHasTyped(false);
+    scoreFocus.onBlur(name);
+  }
 
   function handleKeyPress(event) {
     if (event.nativeEvent.key === 'Backspace' && digits === '') scoreFocus.onBackspaceWhenEmpty(name);
@@ -33,12 +44,12 @@ export function ScoreInput({ name, label, digits, scoreFocus, ...cellProps }) {
         inputMode="numeric"
         autoComplete="off"
         autoFocus={isFocused}
-        selectTextOnFocus
-        maxLength={2}
+        // The selection is applied after a delay, so in an empty field it could catch the first digit typed.
+        selectTextOnFocus={digits !== '' && !hasTyped}
         maxFontSizeMultiplier={1.3}
-        onChangeText={(text) => scoreFocus.onChange(name, text)}
+        onChangeText={handleChangeText}
         onFocus={() => scoreFocus.onFocus(name)}
-        onBlur={() => scoreFocus.onBlur(name)}
+        onBlur={handleBlur}
         onKeyPress={handleKeyPress}
         style={[
           tw.style('w-full h-full p-0 text-center', cellProps.isWinner ? 'text-green-900' : 'text-gray-600'),

@@ -14,7 +14,7 @@ const MIN_WIDTH_FOR_AVATAR = 220;
 export function ScoreTable({ playerIds, columnLabels, renderCell, getCaption }) {
   const { userId, getPlayerName } = useMember();
   const { width } = useWindowDimensions();
-  const hasAvatar = width - columnLabels.length * (SCORE_CELL_WIDTH + CELL_GAP) >= MIN_WIDTH_FOR_AVATAR;
+  const isWide = width - columnLabels.length * (SCORE_CELL_WIDTH + CELL_GAP) >= MIN_WIDTH_FOR_AVATAR;
 
   return (
     <View style={tw`gap-2`}>
@@ -33,9 +33,9 @@ export function ScoreTable({ playerIds, columnLabels, renderCell, getCaption }) 
       {playerIds.map((playerId, rowIndex) => (
         <View key={playerId} style={[tw`flex-row items-center`, { gap: CELL_GAP }]}>
           <View style={tw`flex-1 flex-row items-center gap-2.5`}>
-            {hasAvatar && <Avatar name={getPlayerName(playerId)} size={36} isViewer={playerId === userId} />}
+            {isWide && <Avatar name={getPlayerName(playerId)} size={36} isViewer={playerId === userId} />}
             <View style={tw`flex-1`}>
-              <AppText variant="strong" numberOfLines={2}>
+              <AppText variant={isWide ? 'strong' : 'caption'} weight="bold" tone="default">
                 {getPlayerName(playerId)}
               </AppText>
               {Boolean(getCaption?.(playerId)) && <AppText variant="caption">{getCaption(playerId)}</AppText>}

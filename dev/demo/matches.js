@@ -71,8 +71,9 @@ async function playSeason(club, seasonId, season, matches) {
     await runCommand(club, endDaysAgo, club.organizerId, 'standings.closeSeason', { seasonId });
 }
 
-/** The top player of `ladder` ignores one challenge and declines the next. */
-async function seedMissedChallenges(club, [playerBId, playerAId]) {
+/** The third player of `ladder` ignores one challenge and declines the next. */
+async function seedMissedChallenges(club, ladder) {
+  const [playerBId, playerAId] = ladder.slice(2);
   await issueChallenge(club, { daysAgo: 9, playerAId, playerBId });
   const { challengeId } = await issueChallenge(club, { daysAgo: 3, playerAId, playerBId });
   await runCommand(club, 2, playerBId, 'challenges.decline', { challengeId });

@@ -1,29 +1,27 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
-import { toAsciiDigits } from '../../functions/domain/digits.js';
 import {
   createResultFormSchema,
   findFormIssue,
   toFormValues,
   toOutcome,
 } from '../../functions/domain/resultForm.js';
-import { getScoreFieldName, isFieldComplete, listScoreFields } from '../../utils/scoreFields.js';
+import {
+  enterScoreText,
+  findScoreField,
+  getScoreFieldName,
+  listScoreFields,
+} from '../../utils/scoreFields.js';
 
 /** Moves the focus through the score fields as they are typed, including fields that a digit has just revealed. */
 function useScoreFocus({ getValues, setValue }, initialName) {
   const [focusedName, setFocusedName] = useState(initialName);
 
-  function findAdjacentFields(name) {
-    const fields = listScoreFields(getValues());
-    const index = fields.findIndex((field) => field.name === name);
-    return { previous: fields[index - 1], current: fields[index], next: fields[index + 1] };
-  }
-
-  function focusField(field) {
-    setFocusedName(field?.name ?? null);
-    if (!field) Keyboard.dismiss();
+  function moveFocus(name) {
+    setFocusedName(name);
+    if (!name) Keyboard.dismiss();
   }
 
   return {
@@ -31,23 +29,19 @@ function useScoreFocus({ getValues, setValue }, initialName) {
     onFocus: setFocusedName,
     onBlur: (name) => setFocusedName((currentName) => (currentName === name ? null : currentName)),
     onChange(name, text) {
-      const digits = toAsciiDigits(text).replace(/\D/g, '');
-      const previousDigits = getValues(name);
-      const hasSeparator = digits !== '' && digits.length < text.length;
-      setValue(name, digits, { shouldDirty: true });
-
-      const { current, next } = findAdjacentFields(name);
-      if (hasSeparator || isFieldComplete(getValues(), current, previousDigits)) focusField(next);
+      const entry = enterScoreText(getValues(), name, text);
+      setValue('sets', entry.sets, { shouldDirty: true });
+      moveFocus(entry.focusedName);
     },
     onBackspaceWhenEmpty(name) {
-      const { previous } = findAdjacentFields(name);
-      if (!previous) return;
-      setValue(previous.name, '', { shouldDirty: true });
-      focusField(previous);
+      const previousField = findScoreField(getValues(), name, -1);
+      if (!previousField) return;
+      setValue(previousField.name, '', { shouldDirty: true });
+      moveFocus(previousField.name);
     },
     onDeciderChange(isMatchTiebreak) {
       setValue('isMatchTiebreak', isMatchTiebreak, { shouldDirty: true });
-      focusField(listScoreFields(getValues()).find(({ digits }) => digits === ''));
+      moveFocus(listScoreFields(getValues()).find(({ digits }) => digits === '')?.name ?? null);
     },
   };
 }
@@ -58,6 +52,7 @@ export function useResultForm({ match, topSide, allowMatchTiebreak }) {
   const form = useForm({ resolver: zodResolver(schema), defaultValues: toFormValues(match, topSide) });
   const values = useWatch({ control: form.control });
   const scoreFocus = useScoreFocus(form, match.winnerId ? null : getScoreFieldName(0, 'a'));
+  const scrollRef = useRef(null);
   const { isDirty, isSubmitted } = form.formState;
 
   // Before a submit, an error waits until its set has been typed in full.
@@ -67,9 +62,23 @@ export function useResultForm({ match, topSide, allowMatchTiebreak }) {
       setIndex === issue?.setIndex && (digits === '' || name === scoreFocus.focusedName),
   );
 
+  // The choice of player is above the score and the score's error is below it, so either can be off screen.
+  function scrollToError(errors) {
+    requestAnimationFrame(() => {
+      if (errors.loserSide) scrollRef.current?.scrollTo({ y: 0 });
+      else scrollRef.current?.scrollToEnd();
+    });
+  }
+
+  function submitForm(onValid) {
+    Keyboard.dismiss();
+    form.handleSubmit((validValues) => onValid(toOutcome(validValues, match, topSide)), scrollToError)();
+  }
+
   return {
     control: form.control,
-    handleSubmit: form.handleSubmit,
+    scrollRef,
+    submitForm,
     isDirty,
     values,
     scoreFocus,

@@ -1,5 +1,5 @@
 import { useMember } from '../../context/AccountContext.js';
-import { getOrganizerSampleSource } from '../../firebase/matchSources.js';
+import { getOrganizersSource } from '../../firebase/arenaSources.js';
 import { getRulingRefusalReason } from '../../functions/domain/matches.js';
 import { useLiveQuery } from '../useLiveQuery.js';
 
@@ -7,7 +7,7 @@ import { useLiveQuery } from '../useLiveQuery.js';
 export function useRulingRefusalReason(match) {
   const { arenaId, userId, standings } = useMember();
   const { data: organizers } = useLiveQuery(
-    match.playerIds.includes(userId) ? getOrganizerSampleSource(arenaId) : null,
+    match.playerIds.includes(userId) ? getOrganizersSource(arenaId) : null,
   );
   if (organizers === undefined) return undefined;
   const organizerIds = organizers?.map(({ id }) => id) ?? [];

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { Keyboard } from 'react-native';
 import { Button } from '../../../components/Button.jsx';
 import { CommandButton } from '../../../components/CommandButton.jsx';
 import { CommandFeedback } from '../../../components/CommandFeedback.jsx';
@@ -48,7 +47,7 @@ export function ResultEntryForm({ target, isCorrection }) {
   const mode = getMode(match, isCorrection);
   const topSide = getSide(match, userId);
   const allowMatchTiebreak = isMatchTiebreakAllowed(match, standings);
-  const resultForm = useResultForm({ match, topSide, allowMatchTiebreak });
+  const { scrollRef, ...resultForm } = useResultForm({ match, topSide, allowMatchTiebreak });
   const guard = useDiscardGuard(resultForm.isDirty);
 
   function openMatch(matchId) {
@@ -64,10 +63,7 @@ export function ResultEntryForm({ target, isCorrection }) {
     },
   });
 
-  function submitForm() {
-    Keyboard.dismiss();
-    resultForm.handleSubmit(() => command.mutate({ ...input, ...resultForm.outcome }))();
-  }
+  const sendOutcome = (outcome) => command.mutate({ ...input, ...outcome });
 
   // The listener can report the user's own post before the command returns.
   const refusal = isCorrection || command.isPending || command.isSuccess ? null : target.refusal;
@@ -96,12 +92,16 @@ export function ResultEntryForm({ target, isCorrection }) {
   ) : (
     <>
       <CommandFeedback commands={[command]} />
-      <CommandButton command={command} label={mode.submitLabel} onPress={submitForm} />
+      <CommandButton
+        command={command}
+        label={mode.submitLabel}
+        onPress={() => resultForm.submitForm(sendOutcome)}
+      />
     </>
   );
 
   return (
-    <Page {...pageProps} footer={footer}>
+    <Page {...pageProps} scrollRef={scrollRef} footer={footer}>
       <ResultFields
         resultForm={resultForm}
         playerIds={orientPlayerIds(match, topSide)}

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { createChallengeMatch } from '../../../functions/domain/matches.js';
 import { createResultFormSchema, toFormValues, toOutcome } from '../../../functions/domain/resultForm.js';
-import { isFieldComplete, listScoreFields } from '../../../utils/scoreFields.js';
+import { enterScoreText, findScoreField, listScoreFields } from '../../../utils/scoreFields.js';
 import { parseSets } from '../../support/scores.js';
 
 const match = createChallengeMatch({ id: 'match', challengerId: 'ana', challengedId: 'ben' });
@@ -70,20 +70,40 @@ describe('score fields', () => {
     values.sets[1].a = '6';
     assert.equal(listKeys(values), 'a b a b');
   });
+});
 
-  for (const [description, score, key, previousDigits, expected] of [
-    ['one game', '6-1', 'b', '', true],
-    ['a first tiebreak score of 7', '7-6(7-0)', 'tbA', '', true],
-    ['a first tiebreak score of 1', '7-6(1-0)', 'tbA', '', false],
-    ['1 against 7', '7-6(7-1)', 'tbB', '', true],
-    ['1 against 12', '7-6(12-1)', 'tbB', '', false],
-    ['10 against 12', '7-6(12-10)', 'tbB', '1', true],
-    ['a retyped 2', '7-6(2-0)', 'tbA', '2', false],
+describe('typing a score', () => {
+  const createEmptyState = () => ({ ...toFormValues(match, 'a'), focusedName: 'sets.0.a' });
+  const enterText = (state, name, text) => ({ ...state, ...enterScoreText(state, name, text) });
+  const appendText = (state, text) =>
+    enterText(state, state.focusedName, findScoreField(state, state.focusedName).digits + text);
+  const typeKeys = (keys, state = createEmptyState()) => [...keys].reduce(appendText, state);
+  const assertScore = (state, expectedScore) =>
+    assert.deepEqual(toOutcome(state, match, 'a').sets, parseSets(expectedScore));
+
+  for (const [keys, expectedScore] of [
+    ['6463', '6-4 6-3'],
+    [' 6-4, 6:3', '6-4 6-3'],
+    ['٦٤６３', '6-4 6-3'],
+    ['643675', '6-4 3-6 7-5'],
+    ['767161', '7-6(7-1) 6-1'],
+    ['76121061', '7-6(12-10) 6-1'],
+    ['6791116', '6-7(9-11) 1-6'],
+    ['6-7 (1-7) 1-6', '6-7(1-7) 1-6'],
+    ['671716', '6-7(1-7) 1-6'],
   ]) {
-    test(`${description} ${expected ? 'moves' : 'keeps'} the focus`, () => {
-      const values = createValues(score);
-      const field = listScoreFields(values).find((candidate) => candidate.key === key);
-      assert.equal(isFieldComplete(values, field, previousDigits), expected);
-    });
+    test(`reads the keys "${keys}" as ${expectedScore}`, () => assertScore(typeKeys(keys), expectedScore));
   }
+
+  test('spreads a pasted score over the fields', () => {
+    assertScore(appendText(createEmptyState(), '7–6 (22–20) 3–6 6–4'), '7-6(22-20) 3-6 6-4');
+  });
+
+  test('releases the focus after the last digit', () => {
+    assert.equal(typeKeys('6463').focusedName, null);
+  });
+
+  test('takes two digits in a retyped tiebreak field', () => {
+    assert.equal(typeKeys('0', enterText(typeKeys('762'), 'sets.0.tbA', '2')).sets[0].tbA, '20');
+  });
 });
