@@ -10,6 +10,7 @@ import { formatRecord } from '../../utils/standingsLabels.js';
 import { AppText } from '../AppText.jsx';
 import { Avatar } from '../Avatar.jsx';
 import { Card } from '../Card.jsx';
+import { Notice } from '../Notice.jsx';
 import { Pill } from '../Pill.jsx';
 import { Touchable } from '../Touchable.jsx';
 
@@ -45,16 +46,17 @@ function ScoreRow({ match, onPress }) {
 /** The viewer's `record` against `opponentId`, and the scores of their latest `matches`. */
 export function HeadToHeadCard({ opponentId, record, matches, onMatchPress }) {
   const { userId, getPlayerName } = useMember();
+  if (matches.length === 0) return <Notice icon="tennisball" message="You haven’t played each other yet." />;
   return (
     <Card style={tw`p-0`}>
-      <View style={tw`flex-row items-center gap-2 p-3.5`}>
+      <View style={tw`flex-row items-center gap-1 px-2 py-3.5`}>
         <PlayerWins isViewer name={getPlayerName(userId)} winCount={record.wins} />
         <View style={tw`items-center`}>
           <AppText variant="figure" maxFontSizeMultiplier={1.2} style={tw`text-green-900`}>
             {formatRecord(record)}
           </AppText>
           <AppText variant="caption" maxFontSizeMultiplier={1.2}>
-            {matches.length > 0 ? 'all seasons' : 'no matches yet'}
+            all seasons
           </AppText>
         </View>
         <PlayerWins name={getPlayerName(opponentId)} winCount={record.losses} />

@@ -3,6 +3,7 @@ import { tw } from '../../constants/tw.js';
 import { formatOrdinal } from '../../functions/domain/text.js';
 import { createTrendSeries, getWinRate } from '../../utils/seasonTrend.js';
 import { formatRecord } from '../../utils/standingsLabels.js';
+import { AppText } from '../AppText.jsx';
 import { Card } from '../Card.jsx';
 import { ChoiceField } from '../forms/ChoiceField.jsx';
 import { ListRow } from '../ListRow.jsx';
@@ -41,8 +42,9 @@ export function SeasonTrend({ summaries, onSeasonPress }) {
 
   return (
     <>
-      <Card style={tw`gap-3`}>
-        <ChoiceField label={title} options={METRIC_OPTIONS} value={metric} onChange={setMetric} />
+      <ChoiceField options={METRIC_OPTIONS} value={metric} onChange={setMetric} />
+      <Card style={tw`gap-2`}>
+        <AppText weight="semibold">{title}</AppText>
         {series.points.length > 0 ? (
           <TrendChart key={metric} title={title} series={series} />
         ) : (

@@ -3,23 +3,28 @@ import { View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
 import { FONT_FAMILIES } from '../../constants/fonts.js';
 import { palette } from '../../constants/palette.js';
+import { tw } from '../../constants/tw.js';
 import { TREND_SECTION_COUNT } from '../../utils/seasonTrend.js';
 import { AppText } from '../AppText.jsx';
 
 const PLOT_HEIGHT = 120;
-const CHART_HEIGHT = 190;
-const AXIS_LABEL_WIDTH = 44;
-const POINT_LABEL_WIDTH = 56;
+const AXIS_LABEL_WIDTH = 48;
+const AXIS_LABEL_HEIGHT = 42;
 const MIN_POINT_SPACING = 68;
 const AXIS_TEXT_STYLE = { color: palette.gray[500], fontFamily: FONT_FAMILIES.regular, fontSize: 12 };
 
+// Each figure is in its axis label, because the chart clips a label above a point at the top of the axis.
 const toChartPoint = ({ seasonName, value, label }) => ({
   value,
-  label: seasonName,
-  dataPointLabelComponent: () => (
-    <AppText weight="bold" tone="green" allowFontScaling={false} style={{ textAlign: 'center' }}>
-      {label}
-    </AppText>
+  labelComponent: () => (
+    <View style={tw`px-1 pt-1`}>
+      <AppText variant="strong" tone="green" allowFontScaling={false} style={tw`text-center`}>
+        {label}
+      </AppText>
+      <AppText variant="caption" numberOfLines={1} allowFontScaling={false} style={tw`text-center`}>
+        {seasonName}
+      </AppText>
+    </View>
   ),
 });
 
@@ -35,7 +40,7 @@ export function TrendChart({ title, series: { points, maxValue, formatValue } })
       accessible
       role="img"
       aria-label={`${title}: ${description}`}
-      style={{ minHeight: CHART_HEIGHT }}
+      style={{ minHeight: PLOT_HEIGHT + AXIS_LABEL_HEIGHT }}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
       {width > 0 && (
@@ -43,7 +48,6 @@ export function TrendChart({ title, series: { points, maxValue, formatValue } })
           data={points.map(toChartPoint)}
           width={plotWidth}
           height={PLOT_HEIGHT}
-          overflowTop={24}
           maxValue={maxValue}
           noOfSections={TREND_SECTION_COUNT}
           formatYLabel={(label) => formatValue(Number(label))}
@@ -56,11 +60,8 @@ export function TrendChart({ title, series: { points, maxValue, formatValue } })
           thickness={3}
           dataPointsColor={palette.green[800]}
           dataPointsRadius={5}
-          dataPointLabelWidth={POINT_LABEL_WIDTH}
-          dataPointLabelShiftY={-18}
           rulesColor={palette.gray[200]}
           xAxisColor={palette.gray[300]}
-          xAxisLabelTextStyle={AXIS_TEXT_STYLE}
           xAxisTextNumberOfLines={2}
           yAxisThickness={0}
           yAxisLabelWidth={AXIS_LABEL_WIDTH}

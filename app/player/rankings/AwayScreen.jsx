@@ -92,7 +92,9 @@ function AwayForm({ entry, onDone }) {
       </Card>
       <DateField
         label="Back on (optional)"
-        hint={until ? 'The time away ends by itself on this day.' : 'With no date, end the time away here.'}
+        hint={
+          until ? 'The time away ends by itself on this day.' : 'Without a date, it lasts until you end it.'
+        }
         minDate={addDays(today, 1)}
         value={until}
         onChange={setUntil}

@@ -29,7 +29,7 @@ function AwayRow({ entry: { userId, classId, away }, title }) {
       icon="airplane"
       stripe={away ? 'yellow' : undefined}
       title={away ? formatAway(away) : title}
-      subtitle={away ? 'Come back, or change the date' : 'Pause challenges and keep the place'}
+      subtitle={away ? 'Come back, or change the date' : 'Pause challenges for a while'}
       onPress={() => navigation.navigate('Away', { userId })}
     />
   );
