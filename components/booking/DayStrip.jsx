@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { PAGE_PADDING } from '../../constants/layout.js';
 import { tw } from '../../constants/tw.js';
@@ -42,12 +42,15 @@ function DayChip({ date, isToday, isSelected, onPress }) {
 export function DayStrip({ dates, today, value, onChange, style }) {
   const scrollRef = useRef(null);
   const { width } = useWindowDimensions();
-  const chipCenter = PAGE_PADDING + dates.indexOf(value) * (CHIP_WIDTH + CHIP_GAP) + CHIP_WIDTH / 2;
-  const scrollOffset = Math.max(0, chipCenter - width / 2);
+  const scrollXRef = useRef(0);
+  const chipX = PAGE_PADDING + dates.indexOf(value) * (CHIP_WIDTH + CHIP_GAP);
 
-  useEffect(() => {
-    scrollRef.current.scrollTo({ x: scrollOffset });
-  }, [scrollOffset]);
+  const revealSelectedChip = useCallback(() => {
+    const isVisible = chipX >= scrollXRef.current && chipX + CHIP_WIDTH <= scrollXRef.current + width;
+    if (!isVisible) scrollRef.current?.scrollTo({ x: Math.max(0, chipX - (width - CHIP_WIDTH) / 2) });
+  }, [chipX, width]);
+
+  useEffect(revealSelectedChip, [revealSelectedChip]);
 
   return (
     <View role="radiogroup" aria-label="Day" style={style}>
@@ -55,7 +58,11 @@ export function DayStrip({ dates, today, value, onChange, style }) {
         ref={scrollRef}
         horizontal
         showsHorizontalScrollIndicator={false}
-        onContentSizeChange={() => scrollRef.current?.scrollTo({ x: scrollOffset, animated: false })}
+        onContentSizeChange={revealSelectedChip}
+        scrollEventThrottle={100}
+        onScroll={({ nativeEvent }) => {
+          scrollXRef.current = nativeEvent.contentOffset.x;
+        }}
         contentContainerStyle={{ paddingHorizontal: PAGE_PADDING, gap: CHIP_GAP }}
       >
         {dates.map((date) => (

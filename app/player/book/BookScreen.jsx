@@ -19,6 +19,8 @@ import { useBookableDates } from '../../../hooks/booking/useBookableDates.js';
 import { useOwnBookings } from '../../../hooks/booking/useBookings.js';
 import { SlotSheet } from './SlotSheet.jsx';
 
+const NO_SLOT_PARAMS = { courtId: undefined, start: undefined };
+
 function MyBookingsButton({ onPress }) {
   const { data } = useOwnBookings();
   const label = data ? `${data.heldBookings.length} of ${MAX_HELD_BOOKING_COUNT} held` : 'Bookings';
@@ -54,11 +56,14 @@ export function BookScreen({ navigation, route: { params = {} } }) {
     ({ courtId, start }) => navigation.setParams({ date, courtId, start: String(start) }),
     [navigation, date],
   );
-  const closeSheet = () => navigation.setParams({ courtId: undefined, start: undefined });
+  const closeSheet = () => navigation.setParams(NO_SLOT_PARAMS);
 
-  // A tab keeps its params, and a later booking may not be for this challenge.
+  // A tab keeps its params, but the slot and the challenge apply to one visit only.
   useEffect(
-    () => navigation.addListener('blur', () => navigation.setParams({ challengeId: undefined })),
+    () =>
+      navigation.addListener('blur', () =>
+        navigation.setParams({ ...NO_SLOT_PARAMS, challengeId: undefined }),
+      ),
     [navigation],
   );
 

@@ -3,9 +3,9 @@ import { AppText } from '../../../components/AppText.jsx';
 import { SlotSummary } from '../../../components/booking/SlotSummary.jsx';
 import { BottomSheet } from '../../../components/BottomSheet.jsx';
 import { Button } from '../../../components/Button.jsx';
-import { ListRow } from '../../../components/ListRow.jsx';
 import { Notice } from '../../../components/Notice.jsx';
 import { QueryView } from '../../../components/QueryView.jsx';
+import { Summary } from '../../../components/Summary.jsx';
 import { useMember } from '../../../context/AccountContext.js';
 import { MAX_WATCH_COUNT } from '../../../functions/domain/allowance.js';
 import { getCourtName } from '../../../functions/domain/schedule.js';
@@ -26,20 +26,14 @@ export function BookedSlotSheet({ cell, hasComeFree = false, onBook, onClose }) 
     const booking = bookingQuery.data;
     if (!booking) return <Notice message="This booking has just been cancelled." />;
     return (
-      <ListRow
-        icon="person"
-        title={getPlayerName(booking.userId)}
-        subtitle="Only organizers see who booked"
-        action={
-          <Button
-            isCompact
-            variant="dangerSecondary"
-            label="Cancel"
-            aria-label="Cancel their booking"
-            onPress={() => setBookingToCancel(booking)}
-          />
-        }
-      />
+      <>
+        <Summary rows={[{ icon: 'person-outline', text: getPlayerName(booking.userId) }]} />
+        <Button
+          variant="dangerSecondary"
+          label="Cancel their booking"
+          onPress={() => setBookingToCancel(booking)}
+        />
+      </>
     );
   }
 

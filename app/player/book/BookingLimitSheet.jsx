@@ -1,29 +1,33 @@
 import { useState } from 'react';
 import { BookingRow } from '../../../components/booking/BookingRow.jsx';
+import { CancelBookingSheet } from '../../../components/booking/CancelBookingSheet.jsx';
 import { BottomSheet } from '../../../components/BottomSheet.jsx';
 import { Button } from '../../../components/Button.jsx';
 import { Notice } from '../../../components/Notice.jsx';
 import { useMember } from '../../../context/AccountContext.js';
 import { describeRefusal } from '../../../functions/domain/refusals/index.js';
 import { getCourtName } from '../../../functions/domain/schedule.js';
+import { useCancelBooking } from '../../../hooks/booking/useCancelBooking.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { formatSlot } from '../../../utils/bookingLabels.js';
 import { BlockSlotButton } from './BlockSlotButton.jsx';
-import { CancelBookingSheet } from './CancelBookingSheet.jsx';
 
 /** Offers to cancel one of the held `bookings`, so that the user can book `slot`. */
 export function BookingLimitSheet({ slot, bookings, onSelectBooking, onClose }) {
   const { arena, timezone } = useMember();
   const now = useNow();
   const [selectedBooking, setSelectedBooking] = useState(null);
+  const clearSelection = () => setSelectedBooking(null);
+  const cancelBooking = useCancelBooking({ onSuccess: clearSelection });
 
   function selectBooking(booking) {
     setSelectedBooking(booking);
     onSelectBooking();
   }
 
-  if (selectedBooking)
-    return <CancelBookingSheet booking={selectedBooking} onClose={() => setSelectedBooking(null)} />;
+  if (selectedBooking) {
+    return <CancelBookingSheet booking={selectedBooking} command={cancelBooking} onClose={clearSelection} />;
+  }
   return (
     <BottomSheet title="Booking limit reached" onClose={onClose}>
       <Notice tone="warning" message={describeRefusal({ reason: 'booking-limit' })} />

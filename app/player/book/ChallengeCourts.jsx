@@ -66,7 +66,7 @@ export function ChallengeCourts({ challenge }) {
         />
       ))}
       {linkBooking.isError && <CommandFeedback commands={[linkBooking]} />}
-      {!linkedBooking && (
+      {challenge.playerIds.includes(userId) && !linkedBooking && (
         <Button
           variant="secondary"
           icon="calendar-outline"
