@@ -7,6 +7,9 @@ import { AppText } from '../AppText.jsx';
 import { Card } from '../Card.jsx';
 import { MoveIndicator } from './MoveIndicator.jsx';
 
+// A four-digit ordinal in the large font overflows the tile on a 320-point screen.
+const MAX_LARGE_POSITION = 999;
+
 function PositionTile({ title, position, move, caption, onPress }) {
   const ordinal = position && formatOrdinal(position);
   const accessibleName = [title, ordinal, caption, formatSpokenMove(move)].filter(Boolean).join(', ');
@@ -23,7 +26,11 @@ function PositionTile({ title, position, move, caption, onPress }) {
         {title}
       </AppText>
       <View style={tw`flex-row flex-wrap items-center gap-x-2`}>
-        <AppText variant="figure" maxFontSizeMultiplier={1.2} style={tw`text-green-900`}>
+        <AppText
+          variant={position > MAX_LARGE_POSITION ? 'title' : 'figure'}
+          maxFontSizeMultiplier={1.2}
+          style={tw`text-green-900`}
+        >
           {ordinal ?? '–'}
         </AppText>
         <MoveIndicator isTinted move={move} />

@@ -47,7 +47,7 @@ export function RankingRow({ entry, position, move, isViewer, action, footer, on
           style={tw.style('flex-row items-center gap-2 min-h-14 py-2 pl-2 pr-3', isInline && 'flex-1')}
         >
           <View style={tw`min-w-8 items-center`}>
-            <AppText variant="strong" weight="extrabold" maxFontSizeMultiplier={1.3}>
+            <AppText variant="strong" weight="extrabold" maxFontSizeMultiplier={1.3} style={tw`tabular-nums`}>
               {position ?? '–'}
             </AppText>
             <MoveIndicator move={move} />

@@ -9,19 +9,26 @@ import { AppText } from '../AppText.jsx';
 
 const PLOT_HEIGHT = 120;
 const AXIS_LABEL_WIDTH = 48;
-const AXIS_LABEL_HEIGHT = 42;
-const MIN_POINT_SPACING = 68;
+const AXIS_LABEL_HEIGHT = 60;
+const MIN_POINT_SPACING = 66;
 const AXIS_TEXT_STYLE = { color: palette.gray[500], fontFamily: FONT_FAMILIES.regular, fontSize: 12 };
 
 // Each figure is in its axis label, because the chart clips a label above a point at the top of the axis.
 const toChartPoint = ({ seasonName, value, label }) => ({
   value,
   labelComponent: () => (
-    <View style={tw`px-1 pt-1`}>
+    <View style={tw`px-1 pt-0.5`}>
       <AppText variant="strong" tone="green" allowFontScaling={false} style={tw`text-center`}>
         {label}
       </AppText>
-      <AppText variant="caption" numberOfLines={1} allowFontScaling={false} style={tw`text-center`}>
+      <AppText
+        variant="label"
+        weight="regular"
+        tone="muted"
+        numberOfLines={2}
+        allowFontScaling={false}
+        style={tw`text-center`}
+      >
         {seasonName}
       </AppText>
     </View>
@@ -32,7 +39,8 @@ const toChartPoint = ({ seasonName, value, label }) => ({
 export function TrendChart({ title, series: { points, maxValue, formatValue } }) {
   const [width, setWidth] = useState(0);
   const plotWidth = width - AXIS_LABEL_WIDTH;
-  const spacing = Math.max(MIN_POINT_SPACING, plotWidth / points.length);
+  const visiblePointCount = Math.min(points.length, Math.floor(plotWidth / MIN_POINT_SPACING));
+  const spacing = plotWidth / visiblePointCount;
   const description = points.map(({ seasonName, label }) => `${seasonName} ${label}`).join(', ');
 
   return (
@@ -53,16 +61,18 @@ export function TrendChart({ title, series: { points, maxValue, formatValue } })
           formatYLabel={(label) => formatValue(Number(label))}
           spacing={spacing}
           initialSpacing={spacing / 2}
-          endSpacing={0}
-          scrollToEnd={spacing * points.length > plotWidth}
+          endSpacing={-spacing / 2}
+          scrollToEnd={points.length > visiblePointCount}
           scrollAnimation={false}
           color={palette.green[700]}
           thickness={3}
           dataPointsColor={palette.green[800]}
           dataPointsRadius={5}
           rulesColor={palette.gray[200]}
+          rulesLength={plotWidth}
+          xAxisLength={plotWidth}
           xAxisColor={palette.gray[300]}
-          xAxisTextNumberOfLines={2}
+          xAxisTextNumberOfLines={3}
           yAxisThickness={0}
           yAxisLabelWidth={AXIS_LABEL_WIDTH}
           yAxisTextStyle={AXIS_TEXT_STYLE}

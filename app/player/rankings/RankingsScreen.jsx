@@ -70,11 +70,12 @@ export function RankingsScreen({ navigation, route }) {
     );
   }
 
+  const viewerFooter = renderViewerFooter();
   const getRowProps = (entry) => ({
     position: view === 'class' ? entry.classPos : entry.overallPos,
     move: view === 'class' ? entry.classMove : entry.overallMove,
     action: entry.userId === action?.opponentId && <ChallengeActionButton isCompact action={action} />,
-    footer: entry.userId === userId && renderViewerFooter(),
+    footer: entry.userId === userId && viewerFooter,
   });
 
   const emptyState =
@@ -120,8 +121,8 @@ export function RankingsScreen({ navigation, route }) {
       }
     >
       <RankingList
-        // A new list opens at the viewer's row again.
-        key={`${view}:${Boolean(searchText)}`}
+        // Remounting resets the scroll position, to the viewer's whole row or to the first search result.
+        key={[view, Boolean(viewerFooter), searchText].join()}
         entries={entries}
         getRowProps={getRowProps}
         queries={queries}
