@@ -1,10 +1,10 @@
 export const MAX_SET_COUNT = 3;
 export const DECIDING_SET_INDEX = MAX_SET_COUNT - 1;
-export const SETS_TO_WIN = 2;
 export const GAMES_TO_WIN = 6;
 export const TIEBREAK_POINTS = 7;
 export const MATCH_TIEBREAK_POINTS = 10;
 
+const SETS_TO_WIN = 2;
 const WINNING_LEAD = 2;
 
 const isCount = (value) => Number.isSafeInteger(value) && value >= 0;
@@ -16,7 +16,7 @@ const formatPair = (first, second) => `${first}–${second}`;
 export const getOppositeSide = (side) => (side === 'a' ? 'b' : 'a');
 
 /** True for 6–0 to 6–4, 7–5 and 7–6. */
-export function isSetWon(games, opponentGames) {
+function isSetWon(games, opponentGames) {
   if (games === GAMES_TO_WIN) return games - opponentGames >= WINNING_LEAD;
   return games === GAMES_TO_WIN + 1 && [1, WINNING_LEAD].includes(games - opponentGames);
 }
