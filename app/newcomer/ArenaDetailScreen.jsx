@@ -19,14 +19,14 @@ function ArenaFacts({ arena }) {
     <>
       <MapCard label={`Map of ${arena.name}`} framedPoints={[arena]} markers={[arena]} />
       <Button variant="secondary" icon="navigate" label="Directions" onPress={() => openDirections(arena)} />
-      <ListRow icon="location" title={arena.address} subtitle={arena.city} />
+      <ListRow icon="location" title={arena.address} subtitle={`${arena.name}, ${arena.city}`} />
       <ListRow
         icon="time"
         title={`Open ${formatOpeningHours(arena)}`}
         subtitle={`Every day · ${formatTimezone(arena.timezone)} time`}
       />
-      <ListRow icon="tennisball" title={formatCourts(arena)} subtitle={courtNames.join(', ')} />
       <ListRow icon="people" title={formatCount(arena.memberCount, 'member')} />
+      <ListRow icon="tennisball" title={formatCourts(arena)} subtitle={courtNames.join(', ')} />
     </>
   );
 }

@@ -108,7 +108,7 @@ export function OrganizerConsoleScreen() {
         <ConsoleLink
           routeName="Blocks"
           icon="remove-circle"
-          title="Blocks"
+          title="Blocked slots"
           subtitle="Close courts for coaching or repairs"
         />
         <ConsoleLink

@@ -48,13 +48,13 @@ function Grid({ userPixel }) {
   );
 }
 
-function Pin({ name, pixel, onPress }) {
+function Pin({ pixel, onPress }) {
   const style = { position: 'absolute', left: pixel.x - PIN_SIZE / 2, top: pixel.y - PIN_SIZE };
   const icon = <Icon name="location" size={PIN_SIZE} color={palette.green[700]} />;
   if (!onPress) return <View style={[style, { pointerEvents: 'none' }]}>{icon}</View>;
   // The list below the map offers the same links to assistive technology.
   return (
-    <Pressable aria-hidden tabIndex={-1} testID={`pin-${name}`} style={style} onPress={onPress}>
+    <Pressable aria-hidden tabIndex={-1} style={style} onPress={onPress}>
       {icon}
     </Pressable>
   );
@@ -78,7 +78,6 @@ export function BrowserMap({ region, markers, userPoint, onSelectMarker, onSelec
       {markers.map((marker) => (
         <Pin
           key={marker.id}
-          name={marker.name}
           pixel={toPixel(marker)}
           onPress={onSelectMarker && (() => onSelectMarker(marker.id))}
         />
