@@ -61,7 +61,9 @@ export function RankingRow({ entry, position, move, isViewer, action, footer, on
           {isInline && awayPill}
           {position === 1 && !action && !awayPill && <Icon name="trophy" color={palette.amber[700]} />}
         </Touchable>
-        {action && <View style={tw.style(isInline ? 'pr-2.5 py-2' : 'px-2.5 pb-2.5')}>{action}</View>}
+        {action && (
+          <View style={tw.style(isInline ? 'max-w-29 pr-2.5 py-2' : 'px-2.5 pb-2.5')}>{action}</View>
+        )}
       </View>
       {footer && <View style={tw`mx-3 py-2.5 gap-2 border-t border-green-200`}>{footer}</View>}
     </Card>

@@ -18,39 +18,22 @@ const encodeEntry = (entry, classIds) => [
   entry.away,
 ];
 
-function decodeEntry(tuple, classIds, overallPos) {
-  const [
-    userId,
-    displayName,
-    classIndex,
-    points,
-    wins,
-    losses,
-    ladderIndex,
-    classPos,
-    overallMove,
-    classMove,
-    joinSequence,
-    awayDayCount,
-    away,
-  ] = tuple;
-  return {
-    userId,
-    displayName,
-    classId: classIds[classIndex] ?? null,
-    points,
-    wins,
-    losses,
-    overallPos,
-    ladderIndex,
-    classPos,
-    overallMove,
-    classMove,
-    joinSequence,
-    awayDayCount,
-    away,
-  };
-}
+const decodeEntry = (tuple, classIds, overallPos) => ({
+  userId: tuple[0],
+  displayName: tuple[1],
+  classId: classIds[tuple[2]] ?? null,
+  points: tuple[3],
+  wins: tuple[4],
+  losses: tuple[5],
+  ladderIndex: tuple[6],
+  classPos: tuple[7],
+  overallMove: tuple[8],
+  classMove: tuple[9],
+  joinSequence: tuple[10],
+  awayDayCount: tuple[11],
+  away: tuple[12],
+  overallPos,
+});
 
 const listClassIds = (classes) => classes.map(({ id }) => id);
 

@@ -57,30 +57,37 @@ export function ProfileOverview({ entry }) {
   const recordQuery = useHeadToHead(userId, opponentId);
   const matchesQuery = useHeadToHeadMatches(userId, opponentId);
   const summariesQuery = useSeasonSummaries(entry.userId);
-  const scrollProps = useScrollProps([...queries, recordQuery, matchesQuery, summariesQuery]);
+  const recordQueries = [recordQuery, matchesQuery, summariesQuery];
+  const scrollProps = useScrollProps([...queries, ...recordQueries]);
   const action = eligibility && getChallengeAction(eligibility, userId);
 
-  const renderHeadToHead = () => (
-    <HeadToHeadCard
-      opponentId={opponentId}
-      record={recordQuery.data}
-      matches={matchesQuery.data}
-      onMatchPress={(matchId) => navigation.push('MatchDetail', { matchId })}
-    />
+  const renderRecords = () => (
+    <>
+      {!isViewer && (
+        <Section title="Head to head">
+          <HeadToHeadCard
+            opponentId={opponentId}
+            record={recordQuery.data}
+            matches={matchesQuery.data}
+            onMatchPress={(matchId) => navigation.push('MatchDetail', { matchId })}
+          />
+        </Section>
+      )}
+      <Section title="Season trend">
+        {summariesQuery.data.length > 0 ? (
+          <SeasonTrend
+            summaries={summariesQuery.data}
+            onSeasonPress={(seasonId) => navigation.push('SeasonStandings', { seasonId })}
+          />
+        ) : (
+          <Notice
+            icon="analytics"
+            message={`Season trend appears after ${isViewer ? 'your' : 'their'} first closed season.`}
+          />
+        )}
+      </Section>
+    </>
   );
-
-  const renderTrend = () =>
-    summariesQuery.data.length > 0 ? (
-      <SeasonTrend
-        summaries={summariesQuery.data}
-        onSeasonPress={(seasonId) => navigation.push('SeasonStandings', { seasonId })}
-      />
-    ) : (
-      <Notice
-        icon="analytics"
-        message={`Season trend appears after ${isViewer ? 'your' : 'their'} first closed season.`}
-      />
-    );
 
   return (
     <ScrollView {...scrollProps}>
@@ -89,27 +96,16 @@ export function ProfileOverview({ entry }) {
         {isViewer ? (
           <AwayRow entry={entry} title="Going away?" />
         ) : (
-          <>
-            <ButtonRow>
-              {action?.opponentId === opponentId && <ChallengeActionButton action={action} />}
-              <Button
-                variant="secondary"
-                label="Send a friendly’s score"
-                onPress={() => navigation.navigate('ResultEntry', { opponentId })}
-              />
-            </ButtonRow>
-            <Section title="Head to head">
-              <QueryView queries={[recordQuery, matchesQuery]} skeletonRowCount={2}>
-                {renderHeadToHead}
-              </QueryView>
-            </Section>
-          </>
+          <ButtonRow>
+            {action?.opponentId === opponentId && <ChallengeActionButton action={action} />}
+            <Button
+              variant="secondary"
+              label="Send a friendly’s score"
+              onPress={() => navigation.navigate('ResultEntry', { opponentId })}
+            />
+          </ButtonRow>
         )}
-        <Section title="Season trend">
-          <QueryView queries={[summariesQuery]} skeletonRowCount={2}>
-            {renderTrend}
-          </QueryView>
-        </Section>
+        <QueryView queries={recordQueries}>{renderRecords}</QueryView>
         {isOrganizer && <OrganizerActions entry={entry} isViewer={isViewer} />}
       </View>
     </ScrollView>
