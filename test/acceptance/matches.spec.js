@@ -3,6 +3,7 @@ import { parseSets } from '../support/scores.js';
 import { createTestClub } from '../support/testClub.js';
 import { expect, test } from './support/fixtures.js';
 import { getButton, getSheet, getText, navigateTo } from './support/locators.js';
+import { typeScore } from './support/steps.js';
 
 const PLAYER_NAMES = ['Ana Alves', 'Ben Braun', 'Cleo Cruz', 'Dev Desai'];
 
@@ -14,11 +15,6 @@ async function createFixture(backend) {
 
 async function expectRankingRows(page, labels) {
   for (const name of labels) await expect(page.getByRole('button', { name })).toBeVisible();
-}
-
-async function typeScore(page, keys) {
-  await expect(page.getByLabel(/^Set 1 games/).first()).toBeFocused();
-  await page.keyboard.type(keys);
 }
 
 test('acceptance check 1: a challenger’s win swaps the players', async ({ backend, openApp }) => {
