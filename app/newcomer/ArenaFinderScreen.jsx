@@ -9,6 +9,7 @@ import { SearchField } from '../../components/forms/SearchField.jsx';
 import { IconButton } from '../../components/IconButton.jsx';
 import { Page } from '../../components/Page.jsx';
 import { Section } from '../../components/Section.jsx';
+import { SettingsButton } from '../../components/SettingsButton.jsx';
 import { Skeleton } from '../../components/Skeleton.jsx';
 import { useNearbyArenas } from '../../hooks/arenas/useArenas.js';
 import { useDeviceLocation } from '../../hooks/arenas/useDeviceLocation.js';
@@ -80,14 +81,7 @@ export function ArenaFinderScreen({ navigation }) {
       accent="arena"
       isScrollable={!isListVisible}
       queries={isListVisible ? [arenasQuery] : []}
-      headerAction={
-        <IconButton
-          isOnHeader
-          icon="settings-outline"
-          label="Settings"
-          onPress={() => navigation.navigate('Settings')}
-        />
-      }
+      headerAction={<SettingsButton />}
       headerContent={
         <SearchField
           label="Search by city"

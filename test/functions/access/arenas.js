@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createUser } from '../../../dev/demo/members.js';
+import { arenaDetailsSchema } from '../../../functions/domain/arenas.js';
 import { createApplicant } from '../../support/applicants.js';
 import { TEST_ARENA } from '../../support/testClub.js';
 
@@ -24,14 +25,7 @@ export const accessRows = [
     access: 'organizer',
     prepare: ({ organizerId }) => ({
       userId: organizerId,
-      data: {
-        name: 'Lakeside',
-        address: 'Seeweg 2',
-        city: 'Potsdam',
-        lat: 52.4,
-        lng: 13.07,
-        surface: 'hard',
-      },
+      data: arenaDetailsSchema.parse({ ...TEST_ARENA, name: 'Lakeside' }),
     }),
   },
   {
