@@ -4,12 +4,15 @@ import { tw } from '../constants/tw.js';
 import { AppText } from './AppText.jsx';
 import { IconButton } from './IconButton.jsx';
 
+const MAX_LARGE_TITLE_LENGTH = 24;
+
 export function PageHeader({ eyebrow, title, accent, action, children }) {
   const navigation = useNavigation();
   const route = useRoute();
   const canGoBack = useNavigationState(
     (state) => state.type === 'stack' && state.routes[0].key !== route.key,
   );
+  const titleVariant = title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title';
 
   return (
     <View style={tw`px-5 pt-4 pb-4 gap-3`}>
@@ -26,11 +29,17 @@ export function PageHeader({ eyebrow, title, accent, action, children }) {
               {eyebrow}
             </AppText>
           )}
-          <AppText role="heading" variant="title" tone="white" numberOfLines={3} maxFontSizeMultiplier={1.3}>
+          <AppText
+            role="heading"
+            variant={titleVariant}
+            tone="white"
+            numberOfLines={3}
+            maxFontSizeMultiplier={1.3}
+          >
             {title}
             {Boolean(accent) && (
               <AppText
-                variant="title"
+                variant={titleVariant}
                 maxFontSizeMultiplier={1.3}
                 style={tw`text-green-400`}
               >{` ${accent}`}</AppText>

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { EmptyState } from '../../components/EmptyState.jsx';
-import { IconButton } from '../../components/IconButton.jsx';
 import { Page } from '../../components/Page.jsx';
 import { QueryView } from '../../components/QueryView.jsx';
+import { SettingsButton } from '../../components/SettingsButton.jsx';
 import { useAccount } from '../../context/AccountContext.js';
 import { getFirstName } from '../../functions/domain/text.js';
 import { MembershipEndNotice } from './MembershipStatus.jsx';
@@ -17,14 +17,7 @@ export function NoArenaScreen() {
       eyebrow="Upcourt"
       title={profile ? 'Welcome,' : 'Welcome'}
       accent={profile && getFirstName(profile.displayName)}
-      headerAction={
-        <IconButton
-          isOnHeader
-          icon="settings-outline"
-          label="Settings"
-          onPress={() => navigation.navigate('Settings')}
-        />
-      }
+      headerAction={<SettingsButton />}
       queries={queries}
     >
       <MembershipEndNotice />

@@ -16,7 +16,7 @@ export function Chip({ label, isSelected, onPress, role = 'radio', disabled = fa
         disabled && 'opacity-40',
       )}
     >
-      <AppText weight="bold" tone={isSelected ? 'white' : 'green'}>
+      <AppText weight="bold" tone={isSelected ? 'white' : 'green'} style={tw`tabular-nums`}>
         {label}
       </AppText>
     </Touchable>

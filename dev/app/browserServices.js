@@ -12,6 +12,11 @@ const navigationProps = {
   documentTitle: { enabled: false },
 };
 
+// In a browser, the stack hides a covered screen with `display: none`. FlashList then measures a height of 0
+// and loses its scroll position, so the screen is made invisible instead.
+const COVERED_SCREEN_STYLE =
+  '<style>[style*="display: none"]:has([role="heading"]) { display: flex !important; visibility: hidden }</style>';
+
 /** Signs in as the user in the address's `signInAs` parameter, and removes the parameter. */
 async function consumeSignInParameter(firebase) {
   const url = new URL(window.location.href);
@@ -23,6 +28,7 @@ async function consumeSignInParameter(firebase) {
 }
 
 export async function createBrowserServices() {
+  document.head.insertAdjacentHTML('beforeend', COVERED_SCREEN_STYLE);
   const secureStore = createBrowserSecureStore();
   const services = createEmulatorServices(window.location.href, browserSessionPersistence);
   await consumeSignInParameter(services.firebase);

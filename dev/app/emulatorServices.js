@@ -4,6 +4,7 @@ import { connectFunctionsEmulator } from 'firebase/functions';
 import { createFirebaseClient } from '../../firebase/client.js';
 import { getPorts, PROJECT_ID } from '../ports.js';
 import { createFirestoreNotifier } from './firestoreNotifier.js';
+import { flushRevocations } from './flushRevocations.js';
 import { SignInPanel } from './SignInPanel.jsx';
 
 /** Returns the services that the browser and the phone share. `appUrl` is the address that served the app. */
@@ -21,5 +22,6 @@ export function createEmulatorServices(appUrl, persistence) {
   connectAuthEmulator(firebase.auth, `http://${hostname}:${ports.auth}`, { disableWarnings: true });
   connectFirestoreEmulator(firebase.db, hostname, ports.firestore);
   connectFunctionsEmulator(firebase.functions, hostname, ports.functions);
+  flushRevocations(firebase);
   return { settings, firebase, notifier: createFirestoreNotifier({ firebase }), SignInPanel };
 }

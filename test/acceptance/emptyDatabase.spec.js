@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { readLatestCode } from '../../dev/functions/mailboxMailer.js';
 import { createEmail } from '../functions/accounts/signInFixtures.js';
+import { dumpDatabase } from '../support/databaseDump.js';
 import { expect, test } from './support/fixtures.js';
 import { getButton, getSheet, getText, openTab } from './support/locators.js';
 import { requestCode, typeCode, typeScore } from './support/steps.js';
@@ -18,9 +18,10 @@ async function goBack(page, screenCount) {
   for (let index = 0; index < screenCount; index += 1) await getButton(page, 'Back').click();
 }
 
-// Uses no `backend` fixture and no deep link: every document comes from a press on a screen.
-test('a new club goes from sign-up to its first season trend', async ({ openApp }) => {
-  const arenaName = `Ibirapuera ${randomUUID().slice(0, 8)}`;
+// Runs before the demo club is seeded, and uses no deep link: every document comes from a press on a screen.
+test('a new club goes from sign-up to its first season trend', async ({ backend, openApp }) => {
+  expect(await dumpDatabase(backend)).toEqual([]);
+  const arenaName = 'Ibirapuera Tennis';
   const [organizerPage, playerPage] = await Promise.all([openApp(null), openApp(null)]);
 
   await test.step('two people sign up', async () => {

@@ -19,6 +19,7 @@ async function openScreen({ userId, route, params }) {
   const navigationRef = createNavigationContainerRef();
   const Root = createRootComponent(() => ({
     settings: { socialProviders: ['google', 'apple'] },
+    firebase: { auth: { currentUser: null } },
     secureStore: { getItem: async () => userId },
     navigationProps: { ref: navigationRef, initialState: { routes: [{ name: route, params }] } },
     ArenaMap,

@@ -4,6 +4,7 @@ import { ListRow } from '../../../components/ListRow.jsx';
 import { MatchRow } from '../../../components/matches/MatchRow.jsx';
 import { QueryView } from '../../../components/QueryView.jsx';
 import { Section } from '../../../components/Section.jsx';
+import { SettingsButton } from '../../../components/SettingsButton.jsx';
 import { PositionTiles } from '../../../components/standings/PositionTiles.jsx';
 import { useMember } from '../../../context/AccountContext.js';
 import { findEntry } from '../../../functions/domain/standings.js';
@@ -52,12 +53,7 @@ export function HomeScreen({ navigation }) {
             label="My profile"
             onPress={() => navigation.navigate('PlayerProfile', { userId })}
           />
-          <IconButton
-            isOnHeader
-            icon="settings-outline"
-            label="Settings"
-            onPress={() => navigation.navigate('Settings')}
-          />
+          <SettingsButton />
         </>
       }
       tiles={

@@ -2,6 +2,7 @@ import { isSuccessorRequired } from '../../domain/memberships.js';
 import { Refusal } from '../../domain/refusal.js';
 import { removePlayer } from '../../domain/standingsDraft/players.js';
 import { cancelMemberBookings } from '../booking/memberBookings.js';
+import { resetMissedChallenges } from '../challenges/missedChallenges.js';
 import { cancelChallenges, listOpenChallenges } from '../challenges/openChallenges.js';
 import { getArenaRef } from '../core/documents.js';
 import { cancelProposedFriendlies } from '../matches/matchDocuments.js';
@@ -17,6 +18,7 @@ async function appointSuccessor(context, userId, successorId) {
 
 async function cancelCommitments(context, userId) {
   cancelChallenges(context, await listOpenChallenges(context, { userId }), 'left');
+  resetMissedChallenges(context, userId);
   await cancelProposedFriendlies(context, userId);
   await cancelMemberBookings(context, userId);
 }
