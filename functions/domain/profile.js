@@ -3,8 +3,8 @@ import { toAsciiDigits } from './digits.js';
 import { FORMER_PLAYER_NAME, normalizeText, toSearchKey } from './text.js';
 
 // `isValidProfile` in firestore.rules accepts every value that these schemas output.
-export const MIN_DISPLAY_NAME_LENGTH = 2;
-export const MAX_DISPLAY_NAME_LENGTH = 40;
+const MIN_DISPLAY_NAME_LENGTH = 2;
+const MAX_DISPLAY_NAME_LENGTH = 40;
 export const HANDS = ['right', 'left'];
 
 /** `mutedNotifications` holds any of these channels and topics. */

@@ -1,3 +1,4 @@
+import { createUser } from '../../dev/demo/members.js';
 import { withMatchCommands } from '../support/ladderClub.js';
 import { createTestClub } from '../support/testClub.js';
 import { expect, test } from './support/fixtures.js';
@@ -50,6 +51,7 @@ test('after a deletion, the opponent’s history reads "Former player"', async (
   await deleteAccount(await openApp(userId, '/DeleteAccount'));
 
   const opponentPage = await openApp(opponentId, `/PlayerProfile?userId=${opponentId}`);
+  await openTab(opponentPage, 'Matches');
   await expect(getText(opponentPage, 'Former player').first()).toBeVisible();
   await expect(getText(opponentPage, 'Ben Braun')).toHaveCount(0);
 });
@@ -64,12 +66,13 @@ test('the last organizer picks a successor before deleting', async ({ backend, o
 });
 
 test('a deletion leaves nothing on the device, even if its reply is lost', async ({ backend, openApp }) => {
-  const [userId] = (await createClub(backend)).playerIds;
+  const userId = await createUser(backend, { displayName: 'Ana Alves' });
   const page = await openApp(userId, '/DeleteAccount');
   await waitUntilCached(page, 'Ana Alves');
+  // The request reaches the server, and the route is never fulfilled.
   await page.route('**/deleteAccount', (route) => route.fetch());
   await deleteAccount(page);
   const storedData = await page.evaluate(() => JSON.stringify([localStorage, sessionStorage]));
   expect(storedData).not.toMatch(new RegExp(`Ana Alves|${userId}`));
-  await page.unrouteAll({ behavior: 'wait' });
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
 });

@@ -4,15 +4,8 @@ import { getEmailCodeRef } from '../../functions/handlers/accounts/emailCodes.js
 import { createEmail, getWrongCode } from '../functions/accounts/signInFixtures.js';
 import { expect, test } from './support/fixtures.js';
 import { getButton, getText } from './support/locators.js';
-import { relaunchApp } from './support/network.js';
-
-async function requestCode(page, typedEmail) {
-  await page.getByLabel('E-mail address').fill(typedEmail);
-  await getButton(page, 'E-mail me a code').click();
-  await expect(page.getByLabel('Sign-in code')).toBeFocused();
-}
-
-const typeCode = (page, code) => page.getByLabel('Sign-in code').pressSequentially(code);
+import { relaunchApp, waitUntilCached } from './support/network.js';
+import { requestCode, typeCode } from './support/steps.js';
 
 async function openProvider(page, providerLabel) {
   const popupPromise = page.waitForEvent('popup');
@@ -28,6 +21,7 @@ test('a new player types the e-mailed code, and is still signed in after a resta
   await page.getByLabel('Name').fill('Ana Alves');
   await getButton(page, 'Continue').click();
   await expect(page).toHaveURL(/ArenaFinder/);
+  await waitUntilCached(page, 'Ana Alves');
 
   const relaunchedPage = await relaunchApp(page);
   await expect(relaunchedPage.getByRole('heading', { name: 'Welcome, Ana' })).toBeVisible();

@@ -119,6 +119,13 @@ describe('issueEmailCode', () => {
     assert.equal(backend.sentMail.filter(({ to }) => to === input.email).length, 1);
   });
 
+  test('sends a new code when a request is repeated after its code expired', async () => {
+    const input = { email: createEmail(), requestId: randomUUID() };
+    for (const now of [MIDNIGHT, MIDNIGHT + 10 * MINUTE_MS])
+      await backend.runCommand(null, 'issueEmailCode', input, { now });
+    assert.equal(backend.sentMail.filter(({ to }) => to === input.email).length, 2);
+  });
+
   test('keeps the previous code valid when the mail fails', async () => {
     const input = await issueTestCode();
     const mailer = { send: () => Promise.reject(new Error('Connection refused')) };

@@ -176,6 +176,13 @@ describe('one address is one account', () => {
     });
   }
 
+  test('a returning identity keeps its account after its address changes', async () => {
+    const [sub, newEmail] = [randomUUID(), createEmail('gmail.com')];
+    await redeemTicket(await authorize({ claims: { sub } }));
+    await redeemTicket(await authorize({ claims: { sub, email: newEmail } }));
+    await assert.rejects(backend.auth.getUserByEmail(newEmail), { code: 'auth/user-not-found' });
+  });
+
   test('with a provider, then by code', async () => {
     const claims = { sub: randomUUID(), email: createEmail('gmail.com') };
     await redeemTicket(await authorize({ claims }));
