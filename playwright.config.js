@@ -8,7 +8,7 @@ export default defineConfig({
   reporter: 'list',
   workers: 2,
   // The timeouts only end a hung test. No test asserts a duration.
-  timeout: 180_000,
+  timeout: 120_000,
   expect: { timeout: 40_000 },
   use: {
     baseURL: `http://localhost:${getLocalPorts().app}`,

@@ -36,7 +36,7 @@ export function Page({
       <View style={tw`flex-1 -mt-6 bg-gray-50 rounded-t-3xl overflow-hidden`}>
         <StaleDataBanner queries={queries} />
         {isScrollable ? (
-          <ScrollView ref={scrollRef} {...scrollProps}>
+          <ScrollView ref={scrollRef} tabIndex={0} {...scrollProps}>
             <View style={tw`gap-3`}>{children}</View>
           </ScrollView>
         ) : (

@@ -30,6 +30,7 @@ test('rankings and history show their saved copy after a fresh launch offline', 
   await expect(page.getByRole('button', { name: /^1st, Ben Brown/ })).toBeVisible();
   await expect(getText(page, OFFLINE_BANNER)).toBeVisible();
   await navigateTo(page, 'PlayerProfile', { userId: benId });
+  await openTab(page, 'Matches');
   await expect(getText(page, /Beat Ana Alves/)).toBeVisible();
   await expect(getText(page, OFFLINE_BANNER)).toBeVisible();
 });

@@ -10,6 +10,7 @@ import { demoSnapshot, fetchSource } from './support/snapshotReads.js';
 jest.mock('../../firebase/reads.js', () => require('./support/snapshotReads.js'));
 jest.mock('../../firebase/connection.js', () => ({ subscribeToConnection: () => () => {} }));
 jest.mock('../../firebase/session.js', () => ({ subscribeToUserId: () => () => {} }));
+jest.mock('../../firebase/signIn.js', () => ({ subscribeToEmail: () => () => {} }));
 jest.useFakeTimers();
 
 const { screenCases, documentsByPath } = demoSnapshot;
@@ -19,7 +20,6 @@ async function openScreen({ userId, route, params }) {
   const navigationRef = createNavigationContainerRef();
   const Root = createRootComponent(() => ({
     settings: { socialProviders: ['google', 'apple'] },
-    firebase: { auth: { currentUser: null } },
     secureStore: { getItem: async () => userId },
     navigationProps: { ref: navigationRef, initialState: { routes: [{ name: route, params }] } },
     ArenaMap,
