@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { tw } from '../../constants/tw.js';
 import { useMember } from '../../context/AccountContext.js';
-import { hasDecidingSet, listVisibleSets } from '../../functions/domain/resultForm.js';
+import { canChooseDecider, listVisibleSets } from '../../functions/domain/resultForm.js';
 import { DECIDING_SET_INDEX, getSetWinner } from '../../functions/domain/score.js';
 import { getFirstName } from '../../functions/domain/text.js';
 import { GAME_KEYS, getScoreFieldName, TIEBREAK_KEYS } from '../../utils/scoreFields.js';
@@ -74,7 +74,7 @@ export function ScoreEditor({ resultForm, playerIds, allowMatchTiebreak }) {
         renderCell={renderGamesInput}
       />
       {visibleSets.slice(0, DECIDING_SET_INDEX).map(renderTiebreakRow)}
-      {allowMatchTiebreak && hasDecidingSet(values) && (
+      {canChooseDecider(values, allowMatchTiebreak) && (
         <View style={DIVIDER_STYLE}>
           <ChoiceField
             label="Third set"

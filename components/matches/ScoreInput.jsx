@@ -45,7 +45,7 @@ export function ScoreInput({ name, label, digits, scoreFocus, ...cellProps }) {
         autoComplete="off"
         autoFocus={isFocused}
         // The selection is applied after a delay, so in an empty field it could catch the first digit typed.
-        selectTextOnFocus={digits !== '' && !hasTyped}
+        selectTextOnFocus={digits !== '' && !hasTyped && scoreFocus.incompleteName !== name}
         maxFontSizeMultiplier={1.3}
         onChangeText={handleChangeText}
         onFocus={() => scoreFocus.onFocus(name)}

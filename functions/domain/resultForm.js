@@ -37,6 +37,10 @@ export function hasDecidingSet(values) {
   return winners.includes('a') && winners.includes('b');
 }
 
+/** A selected match tiebreak keeps the choice open after an organizer disallows it, so that it can be undone. */
+export const canChooseDecider = (values, allowMatchTiebreak) =>
+  (allowMatchTiebreak || values.isMatchTiebreak) && hasDecidingSet(values);
+
 /** Returns the sets that the form shows, as `{ setIndex, set, hasGames, hasTiebreak }`. Hidden input is ignored. */
 export function listVisibleSets(values) {
   if (values.ending === 'walkover') return [];

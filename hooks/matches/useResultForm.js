@@ -18,6 +18,7 @@ import {
 /** Moves the focus through the score fields as they are typed, including fields that a digit has just revealed. */
 function useScoreFocus({ getValues, setValue }, initialName) {
   const [focusedName, setFocusedName] = useState(initialName);
+  const [incompleteName, setIncompleteName] = useState(null);
 
   function moveFocus(name) {
     setFocusedName(name);
@@ -26,11 +27,17 @@ function useScoreFocus({ getValues, setValue }, initialName) {
 
   return {
     focusedName,
+    incompleteName,
     onFocus: setFocusedName,
-    onBlur: (name) => setFocusedName((currentName) => (currentName === name ? null : currentName)),
+    onBlur(name) {
+      const clearName = (currentName) => (currentName === name ? null : currentName);
+      setFocusedName(clearName);
+      setIncompleteName(clearName);
+    },
     onChange(name, text) {
       const entry = enterScoreText(getValues(), name, text);
       setValue('sets', entry.sets, { shouldDirty: true });
+      setIncompleteName(entry.isIncomplete ? entry.focusedName : null);
       moveFocus(entry.focusedName);
     },
     onBackspaceWhenEmpty(name) {

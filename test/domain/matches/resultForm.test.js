@@ -1,7 +1,12 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { createChallengeMatch } from '../../../functions/domain/matches.js';
-import { createResultFormSchema, toFormValues, toOutcome } from '../../../functions/domain/resultForm.js';
+import {
+  canChooseDecider,
+  createResultFormSchema,
+  toFormValues,
+  toOutcome,
+} from '../../../functions/domain/resultForm.js';
 import { enterScoreText, findScoreField, listScoreFields } from '../../../utils/scoreFields.js';
 import { parseSets } from '../../support/scores.js';
 
@@ -72,12 +77,25 @@ describe('score fields', () => {
   });
 });
 
+describe('the choice of third set, where match tiebreaks are not allowed,', () => {
+  test('is hidden', () => assert.equal(canChooseDecider(createValues('6-4 3-6'), false), false));
+
+  test('stays while a match tiebreak is selected', () => {
+    assert.equal(canChooseDecider(createValues('6-4 3-6', { isMatchTiebreak: true }), false), true);
+  });
+});
+
 describe('typing a score', () => {
   const createEmptyState = () => ({ ...toFormValues(match, 'a'), focusedName: 'sets.0.a' });
   const enterText = (state, name, text) => ({ ...state, ...enterScoreText(state, name, text) });
-  const appendText = (state, text) =>
-    enterText(state, state.focusedName, findScoreField(state, state.focusedName).digits + text);
-  const typeKeys = (keys, state = createEmptyState()) => [...keys].reduce(appendText, state);
+  // A field's digits are selected when it gains the focus, so a key replaces them unless they are incomplete.
+  const typeText = (state, text) =>
+    enterText(
+      state,
+      state.focusedName,
+      state.isIncomplete ? findScoreField(state, state.focusedName).digits + text : text,
+    );
+  const typeKeys = (keys, state = createEmptyState()) => [...keys].reduce(typeText, state);
   const assertScore = (state, expectedScore) =>
     assert.deepEqual(toOutcome(state, match, 'a').sets, parseSets(expectedScore));
 
@@ -95,8 +113,42 @@ describe('typing a score', () => {
     test(`reads the keys "${keys}" as ${expectedScore}`, () => assertScore(typeKeys(keys), expectedScore));
   }
 
+  /** Returns each legal `[winnerPoints, loserPoints]` up to 20–18. */
+  const listWinningScores = (targetPoints) =>
+    Array.from({ length: 19 }, (_, loserPoints) => [Math.max(targetPoints, loserPoints + 2), loserPoints]);
+  const toKeys = (score) => score.replace(/\D/g, '');
+
+  for (const [high, low] of listWinningScores(7)) {
+    for (const set of [`7-6(${high}-${low})`, `6-7(${low}-${high})`]) {
+      test(`reads ${set} from its digits, whatever follows it`, () => {
+        for (const score of [`${set} 1-6`, `${set} 6-1`, `${set} 0-6`, `6-4 3-6 ${set}`]) {
+          assertScore(typeKeys(toKeys(score)), score);
+        }
+      });
+    }
+  }
+
+  for (const [high, low] of listWinningScores(10)) {
+    for (const [games, points] of [
+      ['1-0', `${high}-${low}`],
+      ['0-1', `${low}-${high}`],
+    ]) {
+      test(`reads the match tiebreak ${points} from its digits`, () => {
+        const state = { ...typeKeys('6436'), isMatchTiebreak: true, focusedName: 'sets.2.tbA' };
+        assertScore(typeKeys(toKeys(points), state), `6-4 3-6 ${games}(${points})`);
+      });
+    }
+  }
+
+  test('keeps the top row’s points when the bottom row’s field is tapped', () => {
+    const state = typeKeys('1', { ...typeKeys('6436'), isMatchTiebreak: true, focusedName: 'sets.2.tbA' });
+    assertScore(typeKeys('10', { ...state, focusedName: 'sets.2.tbB' }), '6-4 3-6 0-1(1-10)');
+  });
+
+  test('keeps an illegal tiebreak as typed', () => assertScore(typeKeys('7610361'), '7-6(10-3) 6-1'));
+
   test('spreads a pasted score over the fields', () => {
-    assertScore(appendText(createEmptyState(), '7–6 (22–20) 3–6 6–4'), '7-6(22-20) 3-6 6-4');
+    assertScore(typeText(createEmptyState(), '7–6 (22–20) 3–6 6–4'), '7-6(22-20) 3-6 6-4');
   });
 
   test('releases the focus after the last digit', () => {
@@ -104,6 +156,6 @@ describe('typing a score', () => {
   });
 
   test('takes two digits in a retyped tiebreak field', () => {
-    assert.equal(typeKeys('0', enterText(typeKeys('762'), 'sets.0.tbA', '2')).sets[0].tbA, '20');
+    assert.equal(typeKeys('0', enterText(typeKeys('763'), 'sets.0.tbA', '3')).sets[0].tbA, '30');
   });
 });
