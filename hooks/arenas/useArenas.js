@@ -1,9 +1,14 @@
-import { useMemo } from 'react';
+import { keepPreviousData } from '@tanstack/react-query';
+import { useMemo, useState } from 'react';
 import { getArenaSource } from '../../firebase/accountSources.js';
 import { getArenaRangeSource } from '../../firebase/arenaSources.js';
-import { fetchSource } from '../../firebase/reads.js';
-import { searchArenasAround, toCoarsePoint } from '../../utils/arenaSearch.js';
-import { sortByDistance } from '../../utils/distance.js';
+import { fetchPage } from '../../firebase/reads.js';
+import {
+  findWiderRadiusKm,
+  searchArenasAround,
+  selectNearbyArenas,
+  toCoarsePoint,
+} from '../../utils/arenaSearch.js';
 import { useLiveQuery } from '../useLiveQuery.js';
 import { useServerQuery } from '../useServerQuery.js';
 
@@ -14,14 +19,45 @@ export function useArena(arenaId) {
   return isHidden ? { ...query, data: null, error: null } : query;
 }
 
-/** The arenas around `origin`, nearest first. Only the coarse point reaches the server. */
+/** Reads every page of `range`, because geohash order is not distance order. */
+async function fetchArenaRange(firebase, range) {
+  const source = getArenaRangeSource(range);
+  const arenas = [];
+  let page;
+  do {
+    page = await fetchPage(firebase, source, arenas.at(-1) ?? null);
+    arenas.push(...page);
+  } while (page.length === source.limit);
+  return arenas;
+}
+
+/**
+ * The arenas within `radiusKm` of `origin`, nearest first. Only the coarse point reaches the server.
+ * `widenSearch` is null at the largest radius.
+ */
 export function useNearbyArenas(origin) {
+  const [widenedSearch, setWidenedSearch] = useState({ origin: null, minRadiusKm: 0 });
+  const minRadiusKm = widenedSearch.origin === origin ? widenedSearch.minRadiusKm : 0;
   const center = origin && toCoarsePoint(origin);
   const query = useServerQuery(
-    ['nearbyArenas', center],
-    (firebase) => searchArenasAround(center, (range) => fetchSource(firebase, getArenaRangeSource(range))),
-    { enabled: Boolean(center) },
+    ['nearbyArenas', center, minRadiusKm],
+    async (firebase) => ({
+      candidates: await searchArenasAround(center, minRadiusKm, (range) => fetchArenaRange(firebase, range)),
+      minRadiusKm,
+    }),
+    { enabled: Boolean(center), placeholderData: minRadiusKm > 0 ? keepPreviousData : undefined },
   );
-  const data = useMemo(() => query.data && sortByDistance(query.data, origin), [query.data, origin]);
-  return { ...query, data };
+  const { arenas, radiusKm } = useMemo(
+    () => (query.data ? selectNearbyArenas(query.data.candidates, origin, query.data.minRadiusKm) : {}),
+    [query.data, origin],
+  );
+  const widerRadiusKm = findWiderRadiusKm(radiusKm);
+
+  return {
+    ...query,
+    data: arenas,
+    radiusKm,
+    isWidening: radiusKm < minRadiusKm,
+    widenSearch: widerRadiusKm ? () => setWidenedSearch({ origin, minRadiusKm: widerRadiusKm }) : null,
+  };
 }

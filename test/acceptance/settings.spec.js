@@ -23,7 +23,7 @@ test('a new name shows in Rankings', async ({ backend, openApp }) => {
   await expect(getText(page, 'Ana Conceição')).toBeVisible();
 });
 
-test('the switches are stored in the profile', async ({ backend, openApp }) => {
+test('a member’s Settings stores its switches and opens the arena finder', async ({ backend, openApp }) => {
   const [userId] = (await createClub(backend)).playerIds;
   const page = await openApp(userId, '/Settings');
   for (const name of ['Share my phone with opponents', 'Results', 'E-mail', 'Results']) {
@@ -32,6 +32,9 @@ test('the switches are stored in the profile', async ({ backend, openApp }) => {
   await expect
     .poll(async () => (await backend.db.doc(`users/${userId}`).get()).data())
     .toMatchObject({ sharePhone: true, mutedNotifications: ['email'] });
+
+  await page.getByRole('button', { name: /^Find arenas/ }).click();
+  await expect(page.getByRole('searchbox', { name: 'Search by city' })).toBeVisible();
 });
 
 test('a switch that fails to save returns to its stored position', async ({ backend, openApp }) => {

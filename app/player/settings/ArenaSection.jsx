@@ -26,6 +26,7 @@ function listMemberLinks({ userId, arenaId, arena, standings, isOrganizer }) {
       subtitle: away ? 'Come back to the ladder' : 'Pause challenges and keep your points',
       route: ['Away', { userId }],
     },
+    { icon: 'search', title: 'Find arenas', subtitle: 'Other places to play', route: ['ArenaFinder'] },
     { icon: 'exit', title: 'Leave arena', route: ['LeaveArena'] },
   ].filter(Boolean);
 }

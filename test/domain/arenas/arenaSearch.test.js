@@ -1,7 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import * as fc from 'fast-check';
 import { geohashForLocation } from 'geofire-common';
-import { searchArenasAround, toCoarsePoint } from '../../../utils/arenaSearch.js';
+import {
+  findWiderRadiusKm,
+  searchArenasAround,
+  selectNearbyArenas,
+  toCoarsePoint,
+} from '../../../utils/arenaSearch.js';
 import { formatDistance, getDistanceKm, sortByDistance } from '../../../utils/distance.js';
 
 const LISBON = { lat: 38.7, lng: -9.1 };
@@ -18,18 +24,20 @@ const createCluster = (prefix, { lat, lng }, arenaCount) =>
 
 const listIds = (arenas) => [...new Set(arenas.map(({ id }) => id))].sort();
 
-/** Searches an in-memory geohash index whose ranges return at most `pageSize` arenas. */
-async function runSearch(arenas, center, pageSize = 100) {
-  const sortedArenas = [...arenas].sort((first, second) => first.geohash.localeCompare(second.geohash));
+/** Searches an in-memory geohash index. */
+async function runSearch(arenas, origin, minRadiusKm = 0) {
   const readArenas = [];
-  const foundArenas = await searchArenasAround(center, async ([startHash, endHash]) => {
-    const page = sortedArenas
-      .filter(({ geohash }) => geohash >= startHash && geohash <= endHash)
-      .slice(0, pageSize);
-    readArenas.push(...page);
-    return page;
-  });
-  return { foundIds: listIds(foundArenas), readIds: listIds(readArenas) };
+  const candidates = await searchArenasAround(
+    toCoarsePoint(origin),
+    minRadiusKm,
+    async ([startHash, endHash]) => {
+      const rangeArenas = arenas.filter(({ geohash }) => geohash >= startHash && geohash <= endHash);
+      readArenas.push(...rangeArenas);
+      return rangeArenas;
+    },
+  );
+  const { arenas: foundArenas, radiusKm } = selectNearbyArenas(candidates, origin, minRadiusKm);
+  return { foundIds: listIds(foundArenas), readIds: listIds(readArenas), radiusKm };
 }
 
 test('the search reads no distant arena when five are near', async () => {
@@ -47,9 +55,30 @@ test('the search stops at the largest radius', async () => {
   assert.deepEqual((await runSearch([createArena('madrid', MADRID)], LISBON)).foundIds, []);
 });
 
-test('a near arena is kept when a wider range is truncated', async () => {
-  const arenas = [createArena('lisbon', LISBON), ...createCluster('sesimbra', { lat: 38.44, lng: -9.1 }, 9)];
-  assert.ok((await runSearch(arenas, LISBON, 2)).foundIds.includes('lisbon'));
+test('an arena 9 km from the origin is listed, though five are nearer to the coarse point', async () => {
+  const arenas = [
+    createArena('north', { lat: 38.81, lng: -9.22 }),
+    ...createCluster('south', { lat: 38.62, lng: -9.01 }, 5),
+  ];
+  assert.deepEqual((await runSearch(arenas, { lat: 38.749, lng: -9.149 })).foundIds, listIds(arenas));
+});
+
+test('the list holds exactly the arenas within its radius of the origin', async () => {
+  const offset = fc.integer({ min: -150, max: 150 }).map((thousandths) => thousandths / 1000);
+  const point = fc.record({ lat: offset, lng: offset });
+  const property = fc.asyncProperty(point, fc.array(point, { minLength: 60 }), async (origin, points) => {
+    const arenas = points.map((arenaPoint, index) => createArena(`${index}`, arenaPoint));
+    const { foundIds, radiusKm } = await runSearch(arenas, origin);
+    assert.deepEqual(foundIds, listIds(arenas.filter((arena) => getDistanceKm(origin, arena) <= radiusKm)));
+  });
+  await fc.assert(property, { seed: 20270301 });
+});
+
+test('a wider search lists farther arenas when five are near', async () => {
+  const arenas = [...createCluster('lisbon', LISBON, 5), createArena('setubal', SETUBAL)];
+  const { radiusKm } = await runSearch(arenas, LISBON);
+  assert.equal(radiusKm, 15);
+  assert.deepEqual((await runSearch(arenas, LISBON, findWiderRadiusKm(radiusKm))).foundIds, listIds(arenas));
 });
 
 test('the search crosses the antimeridian', async () => {
