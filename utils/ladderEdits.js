@@ -1,3 +1,5 @@
+import { z } from 'zod';
+import { parseTypedNumber } from '../functions/domain/digits.js';
 import { hasSameOrder } from '../functions/domain/lists.js';
 
 /**
@@ -10,4 +12,11 @@ export function mergeLadderEdit(edit, liveUserIds) {
   const userIds = [...new Set([...edit.userIds, ...liveUserIds])].filter((userId) => liveIds.has(userId));
   const isDirty = !hasSameOrder(userIds, liveUserIds);
   return { userIds, isDirty, isStale: isDirty && !hasSameOrder(edit.baseUserIds, liveUserIds) };
+}
+
+export function createPositionSchema(playerCount) {
+  const message = `Enter a number from 1 to ${playerCount}.`;
+  return z.object({
+    position: z.preprocess(parseTypedNumber, z.int(message).min(1, message).max(playerCount, message)),
+  });
 }

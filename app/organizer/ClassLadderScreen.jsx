@@ -32,10 +32,10 @@ const MODES = [
   { value: 'sequence', label: 'Tap in order' },
 ];
 
-function getInstruction(mode, placedCount, playerCount) {
+function getInstruction(mode, assignedCount, playerCount) {
   if (mode === 'adjust') return 'Use the arrows, or tap a player for more.';
-  if (placedCount >= playerCount) return 'Everyone is in place.';
-  return `Tap the player who is ${formatOrdinal(placedCount + 1)}.`;
+  if (assignedCount >= playerCount) return 'Everyone is in place.';
+  return `Tap the player who is ${formatOrdinal(assignedCount + 1)}.`;
 }
 
 export function ClassLadderScreen({ navigation, route }) {
@@ -45,7 +45,7 @@ export function ClassLadderScreen({ navigation, route }) {
   const ladder = useLadderEdit(classId);
   const guard = useDiscardGuard(ladder.isDirty);
   const [mode, setMode] = useState('adjust');
-  const [placedCount, setPlacedCount] = useState(0);
+  const [assignedCount, setAssignedCount] = useState(0);
   const [searchText, setSearchText] = useState(null);
   const [sheet, setSheet] = useState(null);
   const players = usePlayerSearch(ladder.players, searchText ?? '');
@@ -60,23 +60,28 @@ export function ClassLadderScreen({ navigation, route }) {
     },
   });
   const saveOrder = () =>
-    arrangeLadder.mutate({ classId, userIds: ladder.userIds, expectedUserIds: ladder.liveUserIds });
+    arrangeLadder.mutate({
+      classId,
+      userIds: ladder.userIds,
+      movedUserIds: ladder.movedUserIds,
+      expectedUserIds: ladder.liveUserIds,
+    });
 
-  /** Places the player at `index` next. Tapping a player who is already placed resumes from that position. */
-  function placePlayer(index) {
-    if (index >= placedCount) ladder.movePlayer(index, placedCount);
-    setPlacedCount(index >= placedCount ? placedCount + 1 : index);
+  /** Gives the player at `index` the next position, or resumes from `index` if it is already assigned. */
+  function assignNextPosition(index) {
+    if (index >= assignedCount) ladder.movePlayer(index, assignedCount);
+    setAssignedCount(index >= assignedCount ? assignedCount + 1 : index);
     if (searchText) setSearchText('');
   }
 
   function getModeProps({ userId, displayName, index }) {
     if (mode === 'sequence') {
-      const isPlaced = index < placedCount;
+      const isAssigned = index < assignedCount;
       return {
         role: 'checkbox',
-        'aria-checked': isPlaced,
-        tone: isPlaced ? 'selected' : 'white',
-        onPress: () => placePlayer(index),
+        'aria-checked': isAssigned,
+        tone: isAssigned ? 'selected' : 'white',
+        onPress: () => assignNextPosition(index),
       };
     }
     const movePlayer = (toIndex) => ladder.movePlayer(index, toIndex);
@@ -108,8 +113,8 @@ export function ClassLadderScreen({ navigation, route }) {
           message="The ladder changed while you were editing. Saving replaces it with the order shown here."
         />
       ) : (
-        <AppText aria-live="polite" weight="semibold" style={tw`text-center`}>
-          {getInstruction(mode, placedCount, playerCount)}
+        <AppText accessibilityLiveRegion="polite" weight="semibold" style={tw`text-center`}>
+          {getInstruction(mode, assignedCount, playerCount)}
         </AppText>
       )}
       <CommandFeedback commands={[arrangeLadder]} />
@@ -120,7 +125,7 @@ export function ClassLadderScreen({ navigation, route }) {
           disabled={!ladder.isDirty}
           onPress={() => {
             ladder.discardEdit();
-            setPlacedCount(0);
+            setAssignedCount(0);
           }}
         />
         <CommandButton

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { toAsciiDigits } from './digits.js';
+import { parseTypedNumber } from './digits.js';
 import { createTextSchema, nameSchema } from './fields.js';
 import { MAX_COURT_COUNT, MAX_NAME_LENGTH, MAX_TEXT_LENGTH } from './limits.js';
 import { hoursSchema } from './schedule.js';
@@ -17,8 +17,6 @@ export const arenaDetailsSchema = z.object({
   lat: createCoordinateSchema(90),
   lng: createCoordinateSchema(180),
 });
-
-const parseTypedNumber = (value) => (typeof value === 'string' ? Number(toAsciiDigits(value)) : value);
 
 const courtCountSchema = z
   .int('Enter a whole number, such as 4.')

@@ -4,3 +4,6 @@ export const toAsciiDigits = (text) =>
   text
     .normalize('NFKC')
     .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16));
+
+/** Converts a typed string to a number, and returns any other `value` unchanged. */
+export const parseTypedNumber = (value) => (typeof value === 'string' ? Number(toAsciiDigits(value)) : value);

@@ -17,11 +17,19 @@ export function useLadderEdit(classId) {
     return { ...mergedEdit, liveUserIds, players };
   }, [standings, classId, edit]);
 
+  const movedUserIds = ladder.isDirty ? edit.movedUserIds : [];
+
   function movePlayer(fromIndex, toIndex) {
+    if (fromIndex === toIndex) return;
     const userIds = moveItem(ladder.userIds, fromIndex, toIndex);
     const baseUserIds = ladder.isDirty ? edit.baseUserIds : ladder.liveUserIds;
-    setEdit(hasSameOrder(userIds, ladder.liveUserIds) ? null : { userIds, baseUserIds });
+    const nextMovedUserIds = [...new Set([...movedUserIds, ladder.userIds[fromIndex]])];
+    setEdit(
+      hasSameOrder(userIds, ladder.liveUserIds)
+        ? null
+        : { userIds, baseUserIds, movedUserIds: nextMovedUserIds },
+    );
   }
 
-  return { ...ladder, movePlayer, discardEdit: () => setEdit(null) };
+  return { ...ladder, movedUserIds, movePlayer, discardEdit: () => setEdit(null) };
 }

@@ -11,6 +11,8 @@ export const challengesRefusals = {
   'not-challenged-player': 'Only the challenged player can answer this challenge.',
   'not-challenger': 'Only the challenger can do that.',
   'start-not-offered': 'That time isn’t one of those offered.',
+  'challenge-already-sent': 'Your challenge was already sent, without these changes. Find it under Play.',
+  'accepted-without-start': 'You’ve already accepted this challenge, and that time wasn’t booked.',
   'challenge-pending': 'This challenge hasn’t been accepted yet.',
   'challenge-accepted': 'This challenge is already accepted. Only an organizer can cancel it now.',
   'challenge-declined': 'This challenge was declined.',

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { getChallengeEligibility } from '../../domain/challengeEligibility.js';
 import { createChallenge, MAX_OFFERED_START_COUNT, PLAY_WINDOW_MS } from '../../domain/challenges.js';
 import { idSchema, timestampSchema } from '../../domain/fields.js';
+import { hasSameOrder } from '../../domain/lists.js';
 import { Refusal } from '../../domain/refusal.js';
 import { findSlot, getSlotRefusalReason } from '../../domain/slots.js';
 import { enqueueNotification } from '../notifications/enqueueNotification.js';
@@ -22,6 +23,16 @@ function assertBookableStarts({ arena, now }, starts) {
   }
 }
 
+function assertSameChallenge(storedChallenge, { challengerId, challengedId, offeredStarts }) {
+  if (storedChallenge.challengerId !== challengerId) throw new Refusal('not-challenger');
+  if (
+    storedChallenge.challengedId !== challengedId ||
+    !hasSameOrder(storedChallenge.offeredStarts, offeredStarts)
+  ) {
+    throw new Refusal('challenge-already-sent');
+  }
+}
+
 export const issueChallenge = {
   access: 'member',
   // The id becomes the match's id too. A UUID cannot equal the id of a fixture or a friendly.
@@ -39,8 +50,10 @@ export const issueChallenge = {
       readStandings(context),
       listOpenChallenges(context, { userId }),
     ]);
-    if (storedChallenge?.challengerId === userId) return { challengeId };
-    if (storedChallenge) throw new Refusal('not-challenger');
+    if (storedChallenge) {
+      assertSameChallenge(storedChallenge, { challengerId: userId, challengedId, offeredStarts });
+      return { challengeId };
+    }
 
     const { target, reason } = getChallengeEligibility({
       standings,

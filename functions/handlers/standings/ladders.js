@@ -10,7 +10,12 @@ const userIdsSchema = z.array(idSchema).max(MAX_MEMBER_COUNT);
 
 export const arrangeLadder = {
   access: 'organizer',
-  input: z.object({ classId: idSchema, userIds: userIdsSchema, expectedUserIds: userIdsSchema }),
+  input: z.object({
+    classId: idSchema,
+    userIds: userIdsSchema,
+    movedUserIds: userIdsSchema,
+    expectedUserIds: userIdsSchema,
+  }),
   run: (context, input) => changeStandings(context, (draft) => setLadderOrder(draft, input)),
 };
 

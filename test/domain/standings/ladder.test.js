@@ -16,8 +16,8 @@ import {
   reviseTestResult,
 } from './testDraft.js';
 
-const arrangeLadder = (draft, userIds, expectedUserIds = listLadderIds(draft)) =>
-  setLadderOrder(draft, { classId: CLASS_ID, userIds, expectedUserIds });
+const arrangeLadder = (draft, userIds, { expectedUserIds = listLadderIds(draft), movedUserIds = [] } = {}) =>
+  setLadderOrder(draft, { classId: CLASS_ID, userIds, movedUserIds, expectedUserIds });
 
 describe('results', () => {
   test('a winning challenger swaps with the opponent', () => {
@@ -122,7 +122,9 @@ describe('arrangement', () => {
   test('an order based on a stale ladder is refused', () => {
     const draft = createTestDraft(['A', 'B', 'C']);
     applyResult(draft, createResult('C', 'B'));
-    assert.throws(() => arrangeLadder(draft, ['B', 'A', 'C'], ['A', 'B', 'C']), { reason: 'ladder-changed' });
+    assert.throws(() => arrangeLadder(draft, ['B', 'A', 'C'], { expectedUserIds: ['A', 'B', 'C'] }), {
+      reason: 'ladder-changed',
+    });
   });
 
   for (const userIds of [['B'], ['B', 'B'], ['B', 'X'], ['B', 'A', 'X']]) {
@@ -133,16 +135,29 @@ describe('arrangement', () => {
 
   test('repeating an arrangement changes nothing', () => {
     const draft = createTestDraft(['A', 'B']);
-    arrangeLadder(draft, ['B', 'A'], ['A', 'B']);
+    arrangeLadder(draft, ['B', 'A'], { expectedUserIds: ['A', 'B'] });
     const expectedStandings = draft.standings;
-    arrangeLadder(draft, ['B', 'A'], ['A', 'B']);
+    arrangeLadder(draft, ['B', 'A'], { expectedUserIds: ['A', 'B'] });
     assert.deepEqual(draft.standings, expectedStandings);
   });
+
+  for (const [movedUserId, expectedOrder] of [
+    ['C', ['C', 'A', 'B']],
+    ['A', ['B', 'A', 'C']],
+  ]) {
+    test(`C beats B, moving ${movedUserId} gives C,A,B, and a dispute then gives ${expectedOrder}`, () => {
+      const draft = createTestDraft(['A', 'B', 'C']);
+      applyResult(draft, createResult('C', 'B'));
+      arrangeLadder(draft, ['C', 'A', 'B'], { movedUserIds: [movedUserId] });
+      reviseTestResult(draft, 'C-B', null);
+      assert.deepEqual(listLadderIds(draft), expectedOrder);
+    });
+  }
 
   test('a dispute reverses its swap, and a player whom the organizer moved stays in position', () => {
     const draft = createTestDraft(['A', 'B', 'C', 'D']);
     applyResult(draft, createResult('C', 'B'));
-    arrangeLadder(draft, ['D', 'A', 'C', 'B']);
+    arrangeLadder(draft, ['D', 'A', 'C', 'B'], { movedUserIds: ['D'] });
     reviseTestResult(draft, 'C-B', null);
     assert.deepEqual(listLadderIds(draft), ['D', 'A', 'B', 'C']);
   });

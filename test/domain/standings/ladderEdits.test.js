@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { mergeLadderEdit } from '../../../utils/ladderEdits.js';
+import { createPositionSchema, mergeLadderEdit } from '../../../utils/ladderEdits.js';
 
 const EDIT = { baseUserIds: ['A', 'B', 'C'], userIds: ['C', 'A', 'B'] };
 
@@ -27,3 +27,16 @@ test('an edit that the live ladder already equals is neither dirty nor stale', (
     isStale: false,
   });
 });
+
+for (const position of [' 12 ', '１２', '١٢', '۱۲']) {
+  test(`the typed position "${position}" is 12`, () => {
+    assert.deepEqual(createPositionSchema(12).parse({ position }), { position: 12 });
+  });
+}
+
+for (const position of ['', '0', '13', '1.5', 'top']) {
+  test(`the typed position "${position}" is refused on a ladder of 12`, () => {
+    const { error } = createPositionSchema(12).safeParse({ position });
+    assert.equal(error.issues[0].message, 'Enter a number from 1 to 12.');
+  });
+}

@@ -77,9 +77,9 @@ test('dispute then confirm ends as if there had been no dispute, whatever happen
 test('an arrangement produces exactly the requested order', () => {
   const expectedUserIds = [...'ABCDEFGHIJ'];
   const permutations = fc.shuffledSubarray(expectedUserIds, { minLength: expectedUserIds.length });
-  const property = fc.property(permutations, (userIds) => {
+  const property = fc.property(permutations, fc.subarray(expectedUserIds), (userIds, movedUserIds) => {
     const draft = createTestDraft(expectedUserIds);
-    setLadderOrder(draft, { classId: CLASS_ID, userIds, expectedUserIds });
+    setLadderOrder(draft, { classId: CLASS_ID, userIds, movedUserIds, expectedUserIds });
     assert.deepEqual(listLadderIds(draft), userIds);
   });
   fc.assert(property, RUN_OPTIONS);

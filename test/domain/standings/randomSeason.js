@@ -37,9 +37,13 @@ function arrangePlayer({ draft, actions }, { userId, selector }) {
   const { classId, ladderIndex } = findEntry(draft.standings, userId);
   const expectedUserIds = listLadderIds(draft, classId);
   const index = selector % expectedUserIds.length;
-  // When two neighbours swap, the new order does not determine which of them was moved.
-  if (!classId || Math.abs(index - ladderIndex) < 2) return;
-  setLadderOrder(draft, { classId, userIds: moveItem(expectedUserIds, ladderIndex, index), expectedUserIds });
+  if (!classId) return;
+  setLadderOrder(draft, {
+    classId,
+    userIds: moveItem(expectedUserIds, ladderIndex, index),
+    movedUserIds: [userId],
+    expectedUserIds,
+  });
   actions.push({ type: 'arrange', userId, index });
 }
 

@@ -48,6 +48,7 @@ export const accessRows = [
   createOrganizerRow('standings.arrangeLadder', ({ classId, playerIds }) => ({
     classId,
     userIds: [...playerIds].reverse(),
+    movedUserIds: playerIds,
     expectedUserIds: playerIds,
   })),
   createOrganizerRow('standings.movePlayer', ({ organizerId, classId }) => ({

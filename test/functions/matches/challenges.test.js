@@ -53,9 +53,18 @@ describe('issuing a challenge', () => {
     await club.runCommand(club.organizerId, 'standings.arrangeLadder', {
       classId: club.classId,
       userIds: [b, a],
+      movedUserIds: [b],
       expectedUserIds: [a, b],
     });
     await assertRefused(club.issueChallenge(a, b), 'pair-challenge-open');
+  });
+
+  test('again with other offered times is refused', async () => {
+    const club = await createLadderClub(backend, 2);
+    const [a, b] = club.playerIds;
+    const challengeId = await club.issueChallenge(b, a);
+    const data = { challengeId, challengedId: a, offeredStarts: [listSlotStarts(2)[0]] };
+    await assertRefused(club.runCommand(b, 'challenges.issue', data), 'challenge-already-sent');
   });
 
   test('twice at once leaves one challenge', async () => {

@@ -55,7 +55,7 @@ describe('ladder editor', () => {
   test('an arrangement sets the order', async () => {
     const club = await createFixedClub(backend, 3);
     const [a, b, c] = club.playerIds;
-    const data = { classId: club.classId, userIds: [c, a, b], expectedUserIds: [a, b, c] };
+    const data = { classId: club.classId, userIds: [c, a, b], movedUserIds: [c], expectedUserIds: [a, b, c] };
     await club.runAsOrganizer('standings.arrangeLadder', data);
     assert.deepEqual(await club.readLadderIds(), [c, a, b]);
   });
@@ -64,7 +64,7 @@ describe('ladder editor', () => {
     const club = await createFixedClub(backend, 3);
     const [a, b, c] = club.playerIds;
     await club.winChallenge(b, a);
-    const data = { classId: club.classId, userIds: [c, a, b], expectedUserIds: [a, b, c] };
+    const data = { classId: club.classId, userIds: [c, a, b], movedUserIds: [c], expectedUserIds: [a, b, c] };
     await assertRefused(club.runAsOrganizer('standings.arrangeLadder', data), 'ladder-changed');
   });
 
