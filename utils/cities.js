@@ -1,4 +1,5 @@
 import { toSearchKey } from '../functions/domain/text.js';
+import { toEstablishedTimezone } from '../functions/domain/timezoneNames.js';
 
 const MAX_RESULT_COUNT = 12;
 const MAX_WORD_COUNT = 6;
@@ -6,11 +7,12 @@ const MAX_WORD_COUNT = 6;
 /** Expands content/cities.json, whose rows are ordered by population, largest first. */
 export function decodeCities({ regions, timezones, rows }) {
   const regionKeys = regions.map(toSearchKey);
+  const establishedTimezones = timezones.map(toEstablishedTimezone);
   return rows.map(([name, regionIndex, timezoneIndex, lat, lng, ...aliasKeys], index) => ({
     id: String(index),
     name,
     region: regions[regionIndex],
-    timezone: timezones[timezoneIndex],
+    timezone: establishedTimezones[timezoneIndex],
     lat,
     lng,
     nameKey: toSearchKey(name),

@@ -1,9 +1,10 @@
 import { toSearchKey } from '../functions/domain/text.js';
+import { toCurrentTimezone } from '../functions/domain/timezoneNames.js';
 import { searchCities } from './cities.js';
 
 const MAX_RESULT_COUNT = 8;
 
-export const formatTimezone = (timezone) => timezone.replace(/_/g, ' ');
+export const formatTimezone = (timezone) => toCurrentTimezone(timezone).replace(/_/g, ' ');
 
 const toTimezoneKey = (text) => toSearchKey(text.replace(/[/_]/g, ' '));
 
@@ -13,7 +14,9 @@ export function searchTimezones(cities, query) {
   if (!queryKey) return [];
   const matchingCities = searchCities(cities, queryKey);
   const namedTimezones = [...new Set(cities.map(({ timezone }) => timezone))].filter((timezone) =>
-    ` ${toTimezoneKey(timezone)}`.includes(` ${queryKey}`),
+    [timezone, toCurrentTimezone(timezone)].some((name) =>
+      ` ${toTimezoneKey(name)}`.includes(` ${queryKey}`),
+    ),
   );
   const cityTimezones = matchingCities.map(({ timezone }) => timezone);
   const timezones = query.includes('/')

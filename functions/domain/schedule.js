@@ -1,8 +1,10 @@
 import { IANAZone } from 'luxon';
 import { z } from 'zod';
+import { toAsciiDigits } from './digits.js';
 import { idSchema, nameSchema } from './fields.js';
 import { MAX_COURT_COUNT } from './limits.js';
 import { normalizeText, toSearchKey } from './text.js';
+import { toEstablishedTimezone } from './timezoneNames.js';
 
 const MAX_TIME_INPUT_LENGTH = 20;
 const TYPED_TIME_PATTERN = /^(\d{1,2})(?:[:.,h ]?(\d{2}))? ?(?:h|([ap])\.?m?\.?)?$/i;
@@ -13,7 +15,7 @@ const TIMEZONE_MESSAGE = 'Pick a timezone.';
 
 /** Converts '7', '730', '7.30', '7h30', '7:30 pm' or '24:00' to 'HH:mm'. Returns other text unchanged. */
 export function normalizeTime(text) {
-  const match = TYPED_TIME_PATTERN.exec(normalizeText(text));
+  const match = TYPED_TIME_PATTERN.exec(normalizeText(toAsciiDigits(text)));
   if (!match) return text;
   const [, hourText, minuteText = '00', meridiem] = match;
   const hourCycle = meridiem ? 12 : 24;
@@ -31,6 +33,7 @@ export const timeSchema = z
 
 export const timezoneSchema = z
   .string(TIMEZONE_MESSAGE)
+  .overwrite(toEstablishedTimezone)
   .refine((timezone) => TIMEZONE_PATTERN.test(timezone) && IANAZone.isValidZone(timezone), TIMEZONE_MESSAGE);
 
 const toMinutes = (time) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));

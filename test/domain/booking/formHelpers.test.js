@@ -3,13 +3,16 @@ import { readFileSync } from 'node:fs';
 import { describe, test } from 'node:test';
 import { getBlockDefaults } from '../../../utils/blockDefaults.js';
 import { decodeCities } from '../../../utils/cities.js';
-import { searchTimezones } from '../../../utils/timezones.js';
+import { formatTimezone, searchTimezones } from '../../../utils/timezones.js';
 
 describe('searchTimezones', () => {
   const cities = decodeCities(
     JSON.parse(readFileSync(new URL('../../../content/cities.json', import.meta.url))),
   );
   const SEARCHES = [
+    ['Europe/Kyiv', 'Europe/Kiev'],
+    ['nuuk', 'America/Godthab'],
+    ['ciudad juarez', 'America/Denver'],
     ['porto', 'Europe/Lisbon'],
     [' BOSTON ', 'America/New_York'],
     ['America/New_York', 'America/New_York'],
@@ -19,6 +22,10 @@ describe('searchTimezones', () => {
     test(`"${query}" finds ${expected} first`, () =>
       assert.equal(searchTimezones(cities, query)[0].timezone, expected));
   }
+});
+
+test('a timezone stored under its former name is shown under its current one', () => {
+  assert.deepEqual(['Europe/Kiev', 'America/Godthab'].map(formatTimezone), ['Europe/Kyiv', 'America/Nuuk']);
 });
 
 describe('the closure preset', () => {

@@ -19,6 +19,9 @@ describe('timeSchema', () => {
     ['12am', '00:00'],
     ['12pm', '12:00'],
     ['24:00', '00:00'],
+    ['１９：３０', '19:30'],
+    ['٧:٣٠', '07:30'],
+    ['۱۹۳۰', '19:30'],
   ];
   for (const [text, expected] of TYPED_TIMES) {
     test(`parses "${text}" as ${expected}`, () => assert.equal(timeSchema.parse(text), expected));
@@ -31,6 +34,16 @@ describe('timeSchema', () => {
 });
 
 describe('timezoneSchema', () => {
+  for (const [timezone, expected] of [
+    ['Europe/Kyiv', 'Europe/Kiev'],
+    ['europe/kyiv', 'Europe/Kiev'],
+    ['America/Nuuk', 'America/Godthab'],
+    ['America/Ciudad_Juarez', 'America/Denver'],
+    ['Europe/Lisbon', 'Europe/Lisbon'],
+  ]) {
+    test(`stores ${timezone} as ${expected}`, () => assert.equal(timezoneSchema.parse(timezone), expected));
+  }
+
   for (const timezone of ['', 'Mars/Olympus', '+01:00', 'local']) {
     test(`rejects "${timezone}"`, () =>
       assert.equal(getErrorMessage(timezoneSchema, timezone), 'Pick a timezone.'));
