@@ -20,11 +20,22 @@ service cloud.firestore {
       return isMember(arenaId) && getMembership().role == 'organizer';
     }
 
+    function isValidDisplayName(name) {
+      return name.matches('.{2,40}')
+        && name.matches('[^\\p{Z}\\p{Cc}]+( [^\\p{Z}\\p{Cc}]+)*')
+        // Zero-width spaces and bidi controls.
+        && !name.matches('.*[\\x{200B}\\x{202A}-\\x{202E}\\x{2066}-\\x{2069}\\x{FEFF}].*')
+        // Invisible characters only.
+        && !name.matches('[\\x{0300}-\\x{036F} \\x{00AD}\\x{061C}\\x{115F}\\x{1160}\\x{180E}\\x{200C}-\\x{200F}'
+          + '\\x{2060}-\\x{206F}\\x{2800}\\x{3164}\\x{FFA0}\\x{FE00}-\\x{FE0F}]+')
+        && !name.lower().replace("[\\x{0300}-\\x{036F}'‘’.]", '').matches('[ ,–-]*former[ ,–-]+player[ ,–-]*');
+    }
+
     function isValidProfile(profile) {
       let fields = ['authSubject', 'displayName', 'phone', 'hand', 'sharePhone', 'mutedNotifications', 'createdAt'];
       return profile.keys().hasAll(fields) && profile.keys().hasOnly(fields)
         && profile.authSubject == request.auth.uid
-        && profile.displayName.matches('[^\\p{Z}\\p{Cc}][^\\p{Cc}]{0,38}[^\\p{Z}\\p{Cc}]')
+        && isValidDisplayName(profile.displayName)
         && (profile.phone == null || profile.phone.matches('[+]?[0-9]{6,15}'))
         && profile.hand in ['right', 'left']
         && profile.sharePhone is bool

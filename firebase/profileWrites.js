@@ -18,10 +18,13 @@ async function writeProfile({ db }, userId, write) {
   }
 }
 
-/** Changes nothing if the profile exists, so it is safe to repeat after a lost reply. */
+/** If the profile exists after a lost reply, only the typed fields are updated. */
 export const saveFirstProfile = (firebase, profile) =>
   writeProfile(firebase, profile.authSubject, async (transaction, profileRef) => {
-    if (!(await transaction.get(profileRef)).exists()) transaction.set(profileRef, profile);
+    const { displayName, phone, hand } = profile;
+    const snapshot = await transaction.get(profileRef);
+    if (snapshot.exists()) transaction.update(profileRef, { displayName, phone, hand });
+    else transaction.set(profileRef, profile);
   });
 
 export const updateProfile = (firebase, userId, fields) =>

@@ -1,5 +1,5 @@
 import { createTransport } from 'nodemailer';
-import { emailSchema } from './domain/signIn.js';
+import { asciiEmailSchema } from './handlers/accounts/asciiEmail.js';
 
 const IMPLICIT_TLS_PORT = 465;
 // Nodemailer's defaults exceed a function's 60-second timeout.
@@ -32,7 +32,7 @@ export function createSmtpMailer({ from, connection }) {
   return {
     async send(to, subject, body) {
       // Nodemailer would parse an unvalidated `to` as a list of recipients.
-      await transport.sendMail({ from, to: emailSchema.parse(to), subject, text: body });
+      await transport.sendMail({ from, to: asciiEmailSchema.parse(to), subject, text: body });
     },
   };
 }

@@ -17,7 +17,7 @@ export function DisputeCard({ match, onPress }) {
     <Card stripe="red" onPress={onPress} style={tw`flex-row items-center gap-2`}>
       <View style={tw`flex-1 gap-1`}>
         <ScoreLine label={label} match={match} playerId={winnerId} />
-        <AppText>“{dispute.reason}”</AppText>
+        {Boolean(dispute.reason) && <AppText>“{dispute.reason}”</AppText>}
         <AppText variant="caption">
           {getPlayerName(dispute.userId)} · {formatDateTime(dispute.openedAt, timezone)}
         </AppText>

@@ -5,6 +5,8 @@ import { FORMER_PLAYER_NAME, normalizeText, toSearchKey } from './text.js';
 // `isValidProfile` in firestore.rules accepts every value that these schemas output.
 const MIN_DISPLAY_NAME_LENGTH = 2;
 const MAX_DISPLAY_NAME_LENGTH = 40;
+const INVISIBLE_TEXT_PATTERN =
+  /^[\u0300-\u036f \u00ad\u061c\u115f\u1160\u180e\u200c-\u200f\u2060-\u206f\u2800\u3164\uffa0\ufe00-\ufe0f]+$/;
 export const HANDS = ['right', 'left'];
 
 /** `mutedNotifications` holds any of these channels and topics. */
@@ -24,6 +26,7 @@ export const displayNameSchema = z
   .string('Enter your name.')
   .overwrite(normalizeText)
   .min(1, 'Enter your name.')
+  .refine((name) => !INVISIBLE_TEXT_PATTERN.test(name), 'Enter your name.')
   .refine(
     (name) => countCodePoints(name) >= MIN_DISPLAY_NAME_LENGTH,
     `Use at least ${MIN_DISPLAY_NAME_LENGTH} characters for your name.`,

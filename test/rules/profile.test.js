@@ -1,6 +1,12 @@
+import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
-import { createProfile, NOTIFICATION_CHANNELS, NOTIFICATION_TOPICS } from '../../functions/domain/profile.js';
+import {
+  createProfile,
+  displayNameSchema,
+  NOTIFICATION_CHANNELS,
+  NOTIFICATION_TOPICS,
+} from '../../functions/domain/profile.js';
 import { createRulesEnvironment } from './rulesEnvironment.js';
 
 const environment = await createRulesEnvironment('demo-rules-profile');
@@ -63,4 +69,29 @@ for (const change of ALLOWED_CHANGES) {
 
 for (const change of DENIED_CHANGES) {
   test(`the owner may not write ${JSON.stringify(change)}`, () => assertFails(profileRef.update(change)));
+}
+
+for (const displayName of ['Seán O’Brien-Lee', '李娜', 'علی\u200cرضا', '🎾'.repeat(40), 'Former player Jr']) {
+  test(`the schema and the rules both accept the name ${displayName}`, async () => {
+    assert.equal(displayNameSchema.parse(displayName), displayName);
+    await assertSucceeds(profileRef.update({ displayName }));
+  });
+}
+
+for (const displayName of [
+  'Former player',
+  'FORMER-PLAYER.',
+  'Ana \u202eselvA',
+  'Ana\u2067 Alves',
+  'Ana\u200bAlves',
+  'Ana  Alves',
+  'Ana\u2028Alves',
+  '\u200b\u200b',
+  '\u200d\u2060',
+  '\u3164\u3164',
+]) {
+  test(`neither the schema nor the rules store the name ${encodeURI(displayName)}`, async () => {
+    assert.notEqual(displayNameSchema.safeParse(displayName).data, displayName);
+    await assertFails(profileRef.update({ displayName }));
+  });
 }

@@ -2,15 +2,10 @@ import { randomInt } from 'node:crypto';
 import * as logger from 'firebase-functions/logger';
 import { z } from 'zod';
 import { Refusal } from '../../domain/refusal.js';
-import {
-  CODE_LENGTH,
-  CODE_LIFETIME_MINUTES,
-  codeSchema,
-  emailSchema,
-  MAX_WRONG_TRY_COUNT,
-} from '../../domain/signIn.js';
+import { CODE_LENGTH, CODE_LIFETIME_MINUTES, codeSchema, MAX_WRONG_TRY_COUNT } from '../../domain/signIn.js';
 import { MINUTE_MS } from '../../domain/time.js';
 import { runTransaction } from '../core/transaction.js';
+import { asciiEmailSchema } from './asciiEmail.js';
 import { resolveUserId } from './authUsers.js';
 import { hashWithKey } from './hashes.js';
 import { enforceAddressLimits, enforceNetworkLimit } from './rateLimits.js';
@@ -37,7 +32,7 @@ async function sendCode({ mailer }, email, code) {
 // It never reads Auth, so neither its result nor its duration reveals whether an account exists.
 export const issueEmailCode = {
   access: 'public',
-  input: z.object({ email: emailSchema, requestId: z.uuid() }),
+  input: z.object({ email: asciiEmailSchema, requestId: z.uuid() }),
   async run(context, { email, requestId }) {
     const codeRef = getEmailCodeRef(context, email);
     const previousCode = (await codeRef.get()).data();
@@ -84,7 +79,7 @@ async function recordAttempt(context, { email, code, attemptId }) {
 /** A code is single-use. Only the `attemptId` that used it can repeat the call, after a lost reply. */
 export const verifyEmailCode = {
   access: 'public',
-  input: z.object({ email: emailSchema, code: codeSchema, attemptId: z.uuid() }),
+  input: z.object({ email: asciiEmailSchema, code: codeSchema, attemptId: z.uuid() }),
   async run(context, input) {
     // A wrong code is refused after the commit, because throwing inside would roll its count back.
     const { isCorrect, remainingTryCount } = await runTransaction(context, (transactionContext) =>

@@ -1,6 +1,6 @@
 import { createRemoteJWKSet, errors, jwtVerify } from 'jose';
 import { Refusal } from '../../domain/refusal.js';
-import { emailSchema } from '../../domain/signIn.js';
+import { asciiEmailSchema } from './asciiEmail.js';
 
 // Both providers post the ID token to the callback, so there is no code exchange and no client secret.
 const PROVIDERS = {
@@ -65,7 +65,7 @@ async function verifyClaims({ now }, { keys, issuer, clientId }, idToken) {
 export async function verifyIdToken(context, provider, { idToken, nonce }) {
   const claims = await verifyClaims(context, provider, idToken);
   if (claims.nonce !== nonce) throw new Refusal('provider-sign-in-failed');
-  const email = emailSchema.safeParse(claims.email).data;
+  const email = asciiEmailSchema.safeParse(claims.email).data;
   if (!email || !provider.isEmailVerified({ ...claims, email }))
     throw new Refusal('provider-email-unverified');
   return { subject: claims.sub, email };

@@ -8,9 +8,31 @@ describe('emailSchema', () => {
     [' Ana@Example.com ', 'ana@example.com'],
     ['ana+tennis@mail.example.co.uk\n', 'ana+tennis@mail.example.co.uk'],
     ['\u200bana＠example.com', 'ana@example.com'],
+    ['tom&ana@example.com', 'tom&ana@example.com'],
+    ['a@example.xn--p1ai', 'a@example.xn--p1ai'],
+    ['Ana@Müller.de', 'ana@müller.de'],
     ['o’brien@example.ie', "o'brien@example.ie"],
   ]) {
     test(`reads ${JSON.stringify(input)}`, () => assert.equal(emailSchema.parse(input), expected));
+  }
+
+  for (const input of [
+    'ana',
+    'ana@example',
+    'ana..b@example.com',
+    'ana@example..com',
+    'ana@eve@example.com',
+    'ana,eve@example.com',
+    'ana;eve@example.com',
+    'ana@example.com，eve.com',
+    'club:ana@example.com',
+    'Ana <ana@example.com>',
+    '"ana"@example.com',
+    'ana@example.com\r\nBcc: eve',
+    'ana%example.org@example.com',
+    '=?utf-8?q?eve=40?=@example.com',
+  ]) {
+    test(`refuses ${JSON.stringify(input)}`, () => assert.equal(emailSchema.safeParse(input).success, false));
   }
 });
 

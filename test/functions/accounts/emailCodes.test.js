@@ -36,6 +36,12 @@ describe('signing in with a code', () => {
     assert.equal(await signInWithCode(backend, 'ana@example.com'), userId);
   });
 
+  test('treats ana@müller.de and its punycode form as one account', async () => {
+    const userId = await signInWithCode(backend, 'ana@müller.de');
+    assert.equal(backend.sentMail.at(-1).to, 'ana@xn--mller-kva.de');
+    assert.equal(await signInWithCode(backend, 'ana@xn--mller-kva.de'), userId);
+  });
+
   test('accepts a code pasted with spaces', async () => {
     const { email, code } = await issueTestCode();
     assert.ok(
@@ -149,22 +155,22 @@ describe('rate limits', () => {
 
   test('an address gets 20 codes in a day', async () => {
     const email = createEmail();
-    const requestInWindow = (index) =>
+    const requestCodeInWindow = (index) =>
       requestCode(backend, email, { now: MIDNIGHT + index * 15 * MINUTE_MS });
-    for (let index = 0; index < 20; index += 1) await requestInWindow(index);
-    await assertRefused(requestInWindow(20), 'address-rate-limited');
+    for (let index = 0; index < 20; index += 1) await requestCodeInWindow(index);
+    await assertRefused(requestCodeInWindow(20), 'address-rate-limited');
   });
 
   test('a network at its limit is refused, while another is not', async () => {
     const isolatedBackend = createTestBackend();
-    const requestFrom = (address) =>
+    const requestCodeFromAddress = (address) =>
       requestCode(isolatedBackend, createEmail(), { now: MIDNIGHT, headers: { 'x-forwarded-for': address } });
-    await requestFrom('203.0.113.1');
+    await requestCodeFromAddress('203.0.113.1');
     const counters = await isolatedBackend.db.collection('rateLimits').listDocuments();
     await Promise.all(counters.map((counterRef) => counterRef.update({ count: NETWORK_LIMIT.maxCount })));
 
-    await assertRefused(requestFrom('203.0.113.1'), 'network-rate-limited');
-    assert.match(await requestFrom('203.0.113.2'), /^\d{6}$/);
+    await assertRefused(requestCodeFromAddress('203.0.113.1'), 'network-rate-limited');
+    assert.match(await requestCodeFromAddress('203.0.113.2'), /^\d{6}$/);
   });
 
   for (const [header, expectedNetwork] of [

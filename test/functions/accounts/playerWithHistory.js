@@ -14,7 +14,7 @@ async function startNextSeason({ organizerId, readStandings, runCommand }) {
 }
 
 /**
- * Creates a player with a closed season, a disputed match, a booking, a drawn tournament match against
+ * Creates a player with a closed season, a dispute that quotes `phone`, a booking, a drawn tournament match against
  * `opponentId`, an unused sign-in code and an unredeemed ticket.
  */
 export async function createPlayerWithHistory(backend, { displayName, email, phone }) {
@@ -30,7 +30,7 @@ export async function createPlayerWithHistory(backend, { displayName, email, pho
   await club.runCommand(opponentId, 'confirmMatch', { matchId: await club.winChallenge(userId, opponentId) });
   await startNextSeason(club);
   const matchId = await club.winChallenge(opponentId, userId);
-  await club.runCommand(userId, 'disputeMatch', { matchId, reason: 'I won the second set' });
+  await club.runCommand(userId, 'disputeMatch', { matchId, reason: `I won. Call me on ${phone}` });
   await club.runCommand(userId, 'createBooking', { courtId: club.courtIds[0], start: listSlotStarts(2)[0] });
   await drawTestTournament(club, { classId: club.classId });
   return { club, userId, opponentId };

@@ -52,6 +52,13 @@ test('delivers non-ASCII text and markup unchanged, as plain text', async (testC
   );
 });
 
+test('an address with every allowed symbol is one recipient', async (testContext) => {
+  const { mailer, messages } = await startLoopbackServer(testContext);
+  const address = "tom&ana#$'*+/=^_`{|}~-@example.com";
+  await mailer.send(address, 'Subject', 'Body');
+  assert.deepEqual(messages[0].recipients, [address]);
+});
+
 test('a line break in the subject injects no header', async (testContext) => {
   const { mailer, messages } = await startLoopbackServer(testContext);
   await mailer.send('ana@example.com', 'Hello\r\nBcc: eve@example.com', 'Body');

@@ -45,7 +45,12 @@ async function startSignIn(queryOverrides, overrides) {
 
 const postCallback = (body, overrides) => callEndpoint({ method: 'POST', body }, overrides);
 
-async function authorize({ provider = 'google', claims, keyPair = providerKeyPair, overrides } = {}) {
+async function completeAuthorization({
+  provider = 'google',
+  claims,
+  keyPair = providerKeyPair,
+  overrides,
+} = {}) {
   const { verifier, url, parameters } = await startSignIn({ provider });
   const idToken = await new SignJWT({
     iss: new URL(url).origin,
@@ -107,7 +112,7 @@ describe('the callback', () => {
   });
 
   test('rejects a replayed state', async () => {
-    assert.equal((await postCallback((await authorize()).body)).status, 400);
+    assert.equal((await postCallback((await completeAuthorization()).body)).status, 400);
   });
 
   for (const [description, options] of [
@@ -120,7 +125,9 @@ describe('the callback', () => {
     ['an expired state', { overrides: { now: Date.now() + 30 * MINUTE_MS } }],
   ]) {
     test(`issues no ticket for ${description}`, async () => {
-      assert.deepEqual((await authorize(options)).parameters, { refusal: 'provider-sign-in-failed' });
+      assert.deepEqual((await completeAuthorization(options)).parameters, {
+        refusal: 'provider-sign-in-failed',
+      });
     });
   }
 
@@ -131,14 +138,16 @@ describe('the callback', () => {
     ['an unverified Apple address', { provider: 'apple', claims: { email_verified: 'false' } }],
   ]) {
     test(`issues no ticket for ${description}`, async () => {
-      assert.deepEqual((await authorize(options)).parameters, { refusal: 'provider-email-unverified' });
+      assert.deepEqual((await completeAuthorization(options)).parameters, {
+        refusal: 'provider-email-unverified',
+      });
     });
   }
 });
 
 describe('a ticket', () => {
   test('is traded for the ID token and its raw nonce', async () => {
-    const authorization = await authorize();
+    const authorization = await completeAuthorization();
     const { providerId, idToken, rawNonce } = await redeemTicket(authorization);
     assert.deepEqual(
       [providerId, idToken, hashToken(rawNonce)],
@@ -147,18 +156,18 @@ describe('a ticket', () => {
   });
 
   test('is single-use', async () => {
-    const authorization = await authorize();
+    const authorization = await completeAuthorization();
     await redeemTicket(authorization);
     await assertRefused(redeemTicket(authorization), 'provider-sign-in-failed');
   });
 
   test('requires its verifier', async () => {
-    const authorization = { ...(await authorize()), verifier: generateToken() };
+    const authorization = { ...(await completeAuthorization()), verifier: generateToken() };
     await assertRefused(redeemTicket(authorization), 'provider-sign-in-failed');
   });
 
   test('expires after 2 minutes', async () => {
-    const redemption = redeemTicket(await authorize(), { now: Date.now() + 2 * MINUTE_MS });
+    const redemption = redeemTicket(await completeAuthorization(), { now: Date.now() + 2 * MINUTE_MS });
     await assertRefused(redemption, 'provider-sign-in-failed');
   });
 });
@@ -171,21 +180,21 @@ describe('one address is one account', () => {
     test(`by code, then with ${provider}`, async () => {
       const claims = { ...providerClaims, sub: randomUUID(), email: createEmail() };
       const userId = await signInWithCode(backend, claims.email);
-      await redeemTicket(await authorize({ provider, claims }));
+      await redeemTicket(await completeAuthorization({ provider, claims }));
       assert.equal((await backend.auth.getUserByProviderUid(`${provider}.com`, claims.sub)).uid, userId);
     });
   }
 
   test('a returning identity keeps its account after its address changes', async () => {
     const [sub, newEmail] = [randomUUID(), createEmail('gmail.com')];
-    await redeemTicket(await authorize({ claims: { sub } }));
-    await redeemTicket(await authorize({ claims: { sub, email: newEmail } }));
+    await redeemTicket(await completeAuthorization({ claims: { sub } }));
+    await redeemTicket(await completeAuthorization({ claims: { sub, email: newEmail } }));
     await assert.rejects(backend.auth.getUserByEmail(newEmail), { code: 'auth/user-not-found' });
   });
 
   test('with a provider, then by code', async () => {
     const claims = { sub: randomUUID(), email: createEmail('gmail.com') };
-    await redeemTicket(await authorize({ claims }));
+    await redeemTicket(await completeAuthorization({ claims }));
     const { uid } = await backend.auth.getUserByProviderUid('google.com', claims.sub);
     assert.equal(await signInWithCode(backend, claims.email), uid);
   });
