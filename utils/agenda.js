@@ -2,22 +2,31 @@ import { getChallengeDeadline } from '../functions/domain/challenges.js';
 import { getMatchDeadline, getOpponentId, getSide } from '../functions/domain/matches.js';
 import { getCourtName } from '../functions/domain/schedule.js';
 import { formatScore } from '../functions/domain/score.js';
-import { compareByStart } from '../functions/domain/slots.js';
+import { compareByStart, hasEnded } from '../functions/domain/slots.js';
 import { formatCount, getFirstName } from '../functions/domain/text.js';
 import { formatDateTime } from '../functions/domain/timeLabels.js';
+import { getOutcomeLabels } from './matchLabels.js';
 
 /** The kinds of agenda item that wait for the viewer. The others are 'outgoing' and 'waiting'. */
 const ACTION_KINDS = ['incoming', 'report', 'fixture', 'review'];
 
 export const requiresAction = (item) => ACTION_KINDS.includes(item.kind);
 
-function describeChallenge(challenge, opponentName, { userId, arena }) {
+function describeNextBooking({ bookings }, arena, now) {
+  const links = Object.values(bookings).sort(compareByStart);
+  if (links.length === 0) return 'Book a court, then post the result';
+  const nextLink = links.find((link) => !hasEnded(link, now));
+  if (!nextLink) return 'Post the result, or book again';
+  return `${formatDateTime(nextLink.start, arena.timezone)} · ${getCourtName(arena, nextLink.courtId)}`;
+}
+
+function describeChallenge(challenge, opponentName, { userId, arena }, now) {
   if (challenge.status === 'accepted') {
-    const [booking] = Object.values(challenge.bookings).sort(compareByStart);
-    const subtitle = booking
-      ? `${formatDateTime(booking.start, arena.timezone)} · ${getCourtName(arena, booking.courtId)}`
-      : 'Book a court, then post the result';
-    return { kind: 'report', title: `Play ${opponentName}`, subtitle };
+    return {
+      kind: 'report',
+      title: `Play ${opponentName}`,
+      subtitle: describeNextBooking(challenge, arena, now),
+    };
   }
   if (challenge.challengerId === userId) {
     return { kind: 'outgoing', title: `You challenged ${opponentName}`, subtitle: 'Waiting for an answer' };
@@ -28,7 +37,7 @@ function describeChallenge(challenge, opponentName, { userId, arena }) {
 }
 
 function describeResult(match, opponentName, { userId }) {
-  const subtitle = `You ${match.winnerId === userId ? 'won' : 'lost'} · ${formatScore(match, getSide(match, userId))}`;
+  const subtitle = `${getOutcomeLabels(match, userId).summary} · ${formatScore(match, getSide(match, userId))}`;
   if (match.requiredAction === 'review')
     return { kind: 'review', title: `Check result v ${opponentName}`, subtitle };
   if (match.requiredAction === 'agree')
@@ -49,7 +58,7 @@ const compareByDeadline = (first, second) =>
  * Merges the viewer's open `challenges` and `matches` into items, earliest deadline first:
  * `{ id, kind, title, subtitle, opponentId, deadline, route, params }`.
  */
-export function buildAgenda({ challenges, matches, member, getFixtureLabel }) {
+export function buildAgenda({ challenges, matches, member, getFixtureLabel, now }) {
   const { userId, getPlayerName } = member;
 
   function createChallengeItem(challenge) {
@@ -60,7 +69,7 @@ export function buildAgenda({ challenges, matches, member, getFixtureLabel }) {
       deadline: getChallengeDeadline(challenge),
       route: 'ChallengeDetail',
       params: { challengeId: challenge.id },
-      ...describeChallenge(challenge, getFirstName(getPlayerName(opponentId)), member),
+      ...describeChallenge(challenge, getFirstName(getPlayerName(opponentId)), member, now),
     };
   }
 

@@ -16,6 +16,18 @@ export const MATCH_STATUS_PILLS = {
   cancelled: { label: 'Cancelled', tone: 'gray' },
 };
 
+const OUTCOME_LABELS = {
+  win: { badge: 'W', verb: 'Beat', summary: 'You won' },
+  loss: { badge: 'L', verb: 'Lost to', summary: 'You lost' },
+  absence: { badge: '–', verb: 'Didn’t play', summary: 'You didn’t play' },
+};
+
+/** Returns the words for the result of `match` for `playerId`. The absent player of a walkover has no loss. */
+export function getOutcomeLabels({ winnerId, walkover }, playerId) {
+  if (winnerId === playerId) return OUTCOME_LABELS.win;
+  return walkover ? OUTCOME_LABELS.absence : OUTCOME_LABELS.loss;
+}
+
 /** Returns '4th to 3rd' or 'Still 4th', or null for a match that cannot move the ladder. */
 export function formatLadderMove({ fromClassPos, toClassPos }) {
   if (!fromClassPos || !toClassPos) return null;

@@ -5,7 +5,12 @@ import { useMember } from '../../context/AccountContext.js';
 import { getOpponentId, isMatchCounted } from '../../functions/domain/matches.js';
 import { getLocalDate } from '../../functions/domain/time.js';
 import { formatDateWithYear } from '../../functions/domain/timeLabels.js';
-import { formatLadderMove, MATCH_STATUS_PILLS, MATCH_TYPE_LABELS } from '../../utils/matchLabels.js';
+import {
+  formatLadderMove,
+  getOutcomeLabels,
+  MATCH_STATUS_PILLS,
+  MATCH_TYPE_LABELS,
+} from '../../utils/matchLabels.js';
 import { AppText } from '../AppText.jsx';
 import { Card } from '../Card.jsx';
 import { Icon } from '../Icon.jsx';
@@ -21,9 +26,9 @@ const formatEffect = (effect) =>
 export function MatchRow({ match, playerId, onPress }) {
   const { getPlayerName, timezone } = useMember();
   const opponentName = getPlayerName(getOpponentId(match, playerId));
-  const isWinner = match.winnerId === playerId;
+  const { badge, verb } = getOutcomeLabels(match, playerId);
   const isCounted = isMatchCounted(match);
-  const isHighlighted = isWinner && isCounted;
+  const isHighlighted = match.winnerId === playerId && isCounted;
 
   return (
     <Card onPress={onPress} style={tw`flex-row items-center gap-3 py-3`}>
@@ -35,15 +40,11 @@ export function MatchRow({ match, playerId, onPress }) {
         )}
       >
         <AppText variant="strong" allowFontScaling={false} tone={isHighlighted ? 'green' : 'secondary'}>
-          {isWinner ? 'W' : 'L'}
+          {badge}
         </AppText>
       </View>
       <View style={tw`flex-1`}>
-        <ScoreLine
-          label={`${isWinner ? 'Beat' : 'Lost to'} ${opponentName}`}
-          match={match}
-          playerId={playerId}
-        />
+        <ScoreLine label={`${verb} ${opponentName}`} match={match} playerId={playerId} />
         {isCounted && <AppText variant="caption">{formatEffect(match.effects[playerId])}</AppText>}
         <AppText variant="caption">
           {MATCH_TYPE_LABELS[match.type]} · {formatDateWithYear(getLocalDate(match.postedAt, timezone))}

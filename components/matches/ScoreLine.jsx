@@ -6,7 +6,8 @@ import { AppText } from '../AppText.jsx';
 
 /** `label`, then the score from the side of `playerId`. Separate texts keep a line from breaking inside a set. */
 export function ScoreLine({ label, match, playerId, variant = 'strong', tone, style }) {
-  const score = match.walkover ? 'by walkover' : formatScore(match, getSide(match, playerId));
+  const walkoverLabel = match.winnerId === playerId ? 'by walkover' : '(walkover)';
+  const score = match.walkover ? walkoverLabel : formatScore(match, getSide(match, playerId));
   return (
     <View style={[tw`flex-row flex-wrap gap-x-1`, style]}>
       {[label, score].map((text) => (

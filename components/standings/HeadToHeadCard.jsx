@@ -6,6 +6,7 @@ import { formatScore } from '../../functions/domain/score.js';
 import { formatCount, getFirstName } from '../../functions/domain/text.js';
 import { getLocalDate } from '../../functions/domain/time.js';
 import { formatDateWithYear } from '../../functions/domain/timeLabels.js';
+import { getOutcomeLabels } from '../../utils/matchLabels.js';
 import { formatRecord } from '../../utils/standingsLabels.js';
 import { AppText } from '../AppText.jsx';
 import { Avatar } from '../Avatar.jsx';
@@ -28,7 +29,7 @@ function PlayerWins({ name, winCount, isViewer = false }) {
 
 function ScoreRow({ match, onPress }) {
   const { userId, timezone } = useMember();
-  const isWin = match.winnerId === userId;
+  const isWin = match.winnerId === userId && !match.walkover;
   return (
     <Touchable
       onPress={onPress}
@@ -38,7 +39,10 @@ function ScoreRow({ match, onPress }) {
         <AppText variant="strong">{formatScore(match, getSide(match, userId))}</AppText>
         <AppText variant="caption">{formatDateWithYear(getLocalDate(match.postedAt, timezone))}</AppText>
       </View>
-      <Pill tone={isWin ? 'green' : 'gray'} label={isWin ? 'You won' : 'You lost'} />
+      <Pill
+        tone={isWin ? 'green' : 'gray'}
+        label={match.walkover ? 'Not played' : getOutcomeLabels(match, userId).summary}
+      />
     </Touchable>
   );
 }

@@ -113,12 +113,25 @@ describe('the result of a challenge', () => {
     assert.deepEqual(await club.readLadderIds(), [b, a]);
   });
 
+  test('leaves a walkover out of both head-to-head records', async () => {
+    const { club, b, postResult } = await createFixture();
+    await postResult(b, { walkover: true, winnerId: b });
+    assert.deepEqual(await club.listDocuments('opponentRecords'), []);
+  });
+
   test('may end in a match tiebreak once the organizer allows it', async () => {
     const { club, a, b, postResult } = await createFixture();
     await club.runCommand(club.organizerId, 'standings.setMatchTiebreak', { allowMatchTiebreak: true });
     await postResult(b, { sets: parseSets('6-4 3-6 1-0(10-8)') });
     assert.deepEqual(await club.readTotals([b, a]), [ONE_WIN, ONE_LOSS]);
   });
+});
+
+test('a result is refused with no active season', async () => {
+  const club = await createLadderClub(backend, 2);
+  const { season } = await club.readStandings();
+  await club.runCommand(club.organizerId, 'standings.closeSeason', { seasonId: season.id });
+  await assertRefused(club.proposeFriendly(...club.playerIds), 'no-active-season');
 });
 
 test('20 different results posted at once all land, with the right totals', async () => {
