@@ -25,7 +25,10 @@ const NOTIFICATION_TYPES = {
   },
   'challenge-accepted': {
     topic: 'challenges',
-    describe: ({ actor, deadline }) => [`${actor} accepted your challenge`, `Play by ${deadline}.`],
+    describe: ({ actor, deadline, slot }) => [
+      `${actor} accepted your challenge`,
+      slot ? `Booked: ${slot}.` : `Play by ${deadline}.`,
+    ],
   },
   'challenge-declined': {
     topic: 'challenges',
@@ -44,6 +47,10 @@ const NOTIFICATION_TYPES = {
       `${actor} posted your result`,
       `If the score is wrong, dispute it by ${deadline}.`,
     ],
+  },
+  'walkover-awarded': {
+    topic: 'results',
+    describe: () => ['You won a tournament match by walkover', 'Your opponent has left the arena.'],
   },
   'friendly-proposed': {
     topic: 'results',

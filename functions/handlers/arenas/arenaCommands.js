@@ -9,17 +9,25 @@ import { createMembership } from './memberships.js';
 
 const addGeohash = (details) => ({ ...details, geohash: geohashForLocation([details.lat, details.lng]) });
 
+const hasSameDetails = (arena, details, courtCount) =>
+  arena.courts.length === courtCount &&
+  Object.entries(details).every(([name, value]) => arena[name] === value);
+
 export const createArena = {
   access: 'profile',
   input: newArenaSchema.safeExtend({ arenaId: idSchema }),
   async run(context, { arenaId, courtCount, ...details }) {
     const { membership, profile, transaction, userId, now } = context;
-    if (membership?.arenaId === arenaId && membership.role === 'organizer') return;
+    const arenaRef = getArenaRef(context, arenaId);
+    const storedArena = await transaction.getDocument(arenaRef);
+    if (membership?.arenaId === arenaId && membership.role === 'organizer') {
+      // An edited resend is not applied, because new hours or courts can cancel bookings.
+      if (!hasSameDetails(storedArena, details, courtCount)) throw new Refusal('arena-already-created');
+      return;
+    }
     const refusalReason = getJoinRefusalReason(membership);
     if (refusalReason) throw new Refusal(refusalReason);
-
-    const arenaRef = getArenaRef(context, arenaId);
-    if (await transaction.getDocument(arenaRef)) throw new Refusal('arena-exists');
+    if (storedArena) throw new Refusal('arena-exists');
 
     const arena = {
       ...addGeohash(details),

@@ -16,6 +16,16 @@ async function requireReceivedChallenge(context, challengeId) {
   return challenge;
 }
 
+async function bookOfferedStart(context, { id, challengerId, challengedId, offeredStarts }, start) {
+  if (!offeredStarts.includes(start)) throw new Refusal('start-not-offered');
+  const { courtId } = await bookFreeCourt(context, {
+    start,
+    ownerIds: [challengerId, challengedId],
+    challengeId: id,
+  });
+  return { courtId, start };
+}
+
 export const acceptChallenge = {
   access: 'member',
   input: z.object({ challengeId: idSchema, start: timestampSchema.nullable().default(null) }),
@@ -23,14 +33,15 @@ export const acceptChallenge = {
   async run(context, { challengeId, start }) {
     const { userId, now } = context;
     const challenge = await requireReceivedChallenge(context, challengeId);
-    if (getChallengeStatus(challenge, now) === 'accepted') return;
+    if (getChallengeStatus(challenge, now) === 'accepted') {
+      const isStartBooked = Object.values(challenge.bookings).some((link) => link.start === start);
+      if (start !== null && !isStartBooked) throw new Refusal('accepted-without-start');
+      return;
+    }
     assertChallengeStatus(context, challenge, 'pending');
     assertSeasonOpen(context, await readStandings(context));
 
-    if (start !== null) {
-      if (!challenge.offeredStarts.includes(start)) throw new Refusal('start-not-offered');
-      await bookFreeCourt(context, { start, ownerIds: [challenge.challengerId, userId], challengeId });
-    }
+    const bookedSlot = start === null ? null : await bookOfferedStart(context, challenge, start);
 
     const playBy = now + PLAY_WINDOW_MS;
     context.transaction.update(getChallengeRef(context, challengeId), {
@@ -42,7 +53,7 @@ export const acceptChallenge = {
     enqueueNotification(context, {
       userId: challenge.challengerId,
       type: 'challenge-accepted',
-      params: { challengeId, actorId: userId, deadline: playBy },
+      params: { challengeId, actorId: userId, deadline: playBy, ...bookedSlot },
     });
   },
 };
@@ -57,7 +68,7 @@ export const declineChallenge = {
     assertChallengeStatus(context, challenge, 'pending');
 
     context.transaction.update(getChallengeRef(context, challengeId), { status: 'declined' });
-    await recordMissedChallenge(context, context.userId, context.now);
+    await recordMissedChallenge(context, challenge, context.now);
     enqueueNotification(context, {
       userId: challenge.challengerId,
       type: 'challenge-declined',

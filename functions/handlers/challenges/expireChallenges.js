@@ -1,9 +1,12 @@
 import { CHALLENGE_DEADLINES } from '../../domain/challenges.js';
+import { getArenaRef } from '../core/documents.js';
 import { storePassedDeadlines } from '../matches/storePassedDeadlines.js';
 import { recordMissedChallenge } from './missedChallenges.js';
 
-async function countExpiredChallenge(context, { status, challengedId, respondBy }) {
-  if (status === 'expired') await recordMissedChallenge(context, challengedId, respondBy);
+async function countExpiredChallenge(context, challenge) {
+  if (challenge.status !== 'expired') return;
+  const arena = await context.transaction.getDocument(getArenaRef(context, context.arena.id));
+  await recordMissedChallenge({ ...context, arena }, challenge, challenge.respondBy);
 }
 
 export const expireChallenges = {

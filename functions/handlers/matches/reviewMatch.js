@@ -41,7 +41,11 @@ export const disputeMatch = {
   async run(context, { matchId, reason }) {
     const { userId, now } = context;
     const match = await requireArenaDocument(context, 'matches', matchId);
-    if (match.status === 'disputed' && match.dispute.userId === userId) return;
+    if (match.status === 'disputed' && match.dispute.userId === userId) {
+      // The player may have edited `reason` after a lost reply.
+      saveMatch(context, { ...match, dispute: { ...match.dispute, reason } });
+      return;
+    }
     const refusalReason = getReviewRefusalReason(match, userId, now);
     if (refusalReason) throw new Refusal(refusalReason);
 

@@ -31,11 +31,34 @@ async function requireValidClass(context, tournament) {
   if (!tournament.entries.every(isEligible)) throw new Refusal('entrants-outside-class');
 }
 
+/** A new entry deadline reopens entries that were closed. */
+async function updateDetails(context, storedTournament, details) {
+  requireOpenStatus(storedTournament);
+
+  const tournament = { ...storedTournament, ...toTournamentFields(details, context.arena.timezone) };
+  const { entries, drawSize } = tournament;
+  if (entries.length > drawSize)
+    throw new Refusal('too-many-entries', { entryCount: entries.length, drawSize });
+  if (tournament.classId !== storedTournament.classId) await requireValidClass(context, tournament);
+  if (tournament.entryDeadline !== storedTournament.entryDeadline) {
+    requireFutureDeadline(context, tournament);
+    tournament.entriesClosedEarly = false;
+  }
+  saveTournament(context, tournament);
+}
+
 export const createTournament = {
   access: 'organizer',
   input,
   async run(context, { tournamentId, ...details }) {
-    if (await context.transaction.getDocument(getTournamentCollection(context).doc(tournamentId))) return;
+    const storedTournament = await context.transaction.getDocument(
+      getTournamentCollection(context).doc(tournamentId),
+    );
+    if (storedTournament) {
+      // The organizer may have edited the form after a lost reply.
+      await updateDetails(context, storedTournament, details);
+      return;
+    }
 
     const fields = toTournamentFields(details, context.arena.timezone);
     const tournament = createOpenTournament({ ...fields, id: tournamentId }, context.now);
@@ -49,23 +72,10 @@ export const createTournament = {
   },
 };
 
-/** A new entry deadline reopens entries that were closed. */
 export const updateTournament = {
   access: 'organizer',
   input,
   async run(context, { tournamentId, ...details }) {
-    const storedTournament = await requireTournament(context, tournamentId);
-    requireOpenStatus(storedTournament);
-
-    const tournament = { ...storedTournament, ...toTournamentFields(details, context.arena.timezone) };
-    const { entries, drawSize } = tournament;
-    if (entries.length > drawSize)
-      throw new Refusal('too-many-entries', { entryCount: entries.length, drawSize });
-    if (tournament.classId !== storedTournament.classId) await requireValidClass(context, tournament);
-    if (tournament.entryDeadline !== storedTournament.entryDeadline) {
-      requireFutureDeadline(context, tournament);
-      tournament.entriesClosedEarly = false;
-    }
-    saveTournament(context, tournament);
+    await updateDetails(context, await requireTournament(context, tournamentId), details);
   },
 };

@@ -8,6 +8,7 @@ import { getOpponentId } from '../../domain/matches.js';
 import { getSeasonRefusalReason } from '../../domain/seasons.js';
 import { removeEntry } from '../../domain/tournaments.js';
 import { recordForfeit } from '../matches/recordResult.js';
+import { enqueueNotification } from '../notifications/enqueueNotification.js';
 import { getTournamentCollection, saveBracket } from './tournamentDocuments.js';
 
 function forfeitScheduledFixture(context, draft, tournament, userId) {
@@ -15,7 +16,9 @@ function forfeitScheduledFixture(context, draft, tournament, userId) {
   const canPostResults = !getSeasonRefusalReason(draft.standings.season, context.arena.timezone, context.now);
   if (!fixture || !canPostResults) return tournament;
   const match = toFixtureMatch(tournament, fixture);
-  return applyMatchToBracket(tournament, recordForfeit(context, draft, match, getOpponentId(match, userId)));
+  const winnerId = getOpponentId(match, userId);
+  enqueueNotification(context, { userId: winnerId, type: 'walkover-awarded', params: { matchId: match.id } });
+  return applyMatchToBracket(tournament, recordForfeit(context, draft, match, winnerId));
 }
 
 /**

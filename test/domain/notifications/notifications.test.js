@@ -7,6 +7,7 @@ import {
   NOTIFICATION_LABELS,
 } from '../../../functions/domain/notifications.js';
 import { NOTIFICATION_CHANNELS, NOTIFICATION_TOPICS } from '../../../functions/domain/profile.js';
+import { DAY_MS } from '../../../functions/domain/time.js';
 
 const ARENA = { timezone: 'Europe/Berlin', courts: [{ id: 'centre', name: 'Centre Court' }] };
 const TIMESTAMP = Date.parse('2027-03-28T16:00Z');
@@ -24,6 +25,18 @@ test('a deadline is given in the arena’s timezone', () => {
 test('a cancelled booking names the court, the time and the reason', () => {
   const { body } = describeType('booking-cancelled', { courtId: 'centre', start: TIMESTAMP, reason: 'Rain' });
   assert.equal(body, 'Centre Court, Sun 28 Mar, 18:00. Reason: Rain');
+});
+
+test('an acceptance that booked a court names the court and the time', () => {
+  const params = { deadline: TIMESTAMP + DAY_MS, courtId: 'centre', start: TIMESTAMP };
+  assert.equal(describeType('challenge-accepted', params).body, 'Booked: Centre Court, Sun 28 Mar, 18:00.');
+});
+
+test('an acceptance without a court gives the deadline', () => {
+  assert.equal(
+    describeType('challenge-accepted', { deadline: TIMESTAMP }).body,
+    'Play by Sun 28 Mar, 18:00.',
+  );
 });
 
 test('a ruling names its outcome', () => {

@@ -47,6 +47,13 @@ test('a new arena has its courts, one class and an active season', async () => {
   assert.equal(season.status, 'active');
 });
 
+for (const edit of [{ name: 'Lakeside Tennis' }, { courtCount: 3 }, { closeTime: '23:00' }]) {
+  test(`creating the same arena again with ${JSON.stringify(edit)} is refused`, async () => {
+    const resend = club.runCommand(club.organizerId, 'arenas.create', { ...TEST_ARENA, ...edit });
+    await assertRefused(resend, 'arena-already-created');
+  });
+}
+
 test('the founder becomes an active organizer in the first class', async () => {
   const userId = await createNewcomer();
   await createArena(userId);

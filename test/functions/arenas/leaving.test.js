@@ -81,6 +81,14 @@ test('a removal turns a drawn match into a walkover', async () => {
   assert.deepEqual(await club.readTotals([thirdSeedId]), [[10, 1, 0]]);
 });
 
+test('the winner of a leaver’s walkover is notified', async () => {
+  const club = await createLadderClub(backend, 3);
+  await drawTestTournament(club);
+  const [, secondSeedId, thirdSeedId] = club.playerIds;
+  await leaveArena(club, secondSeedId);
+  assert.deepEqual(await club.listRecipientIds('walkover-awarded'), [thirdSeedId]);
+});
+
 test('a member who rejoins starts at the bottom with no points', async () => {
   const club = await createLadderClub(backend, 2);
   const [loserId, winnerId] = club.playerIds;

@@ -52,6 +52,19 @@ describe('accepting an offered time', () => {
     assert.deepEqual([userId, courtId, start], [challengerId, club.courtIds[1], OFFERED_START]);
   });
 
+  test('tells the challenger the court and the time', async () => {
+    const { club, challengerId, acceptChallenge } = await createPendingChallenge();
+    await acceptChallenge(OFFERED_START);
+    const { docs } = await backend.db.collection('notifications').where('userId', '==', challengerId).get();
+    const { courtId, start } = docs[0].get('params');
+    assert.deepEqual([courtId, start], [club.courtIds[0], OFFERED_START]);
+  });
+
+  test('is refused once the challenge is accepted without that time', async () => {
+    const { acceptChallenge } = await createAcceptedChallenge();
+    await assertRefused(acceptChallenge(OFFERED_START), 'accepted-without-start');
+  });
+
   test('books in the accepter’s name if the challenger is at the limit', async () => {
     const { club, challengerId, challengedId, acceptChallenge, readChallenge } =
       await createPendingChallenge();

@@ -130,6 +130,32 @@ describe('the count of missed challenges', () => {
     assert.equal(await readMissedCount(), 0);
   });
 
+  test('restarts when the player leaves the arena', async () => {
+    const { club, a, b, readMissedCount } = await createFixture();
+    await club.runCommand(a, 'challenges.decline', { challengeId: await club.issueChallenge(b, a) });
+    await club.runCommand(a, 'arenas.leave');
+    assert.equal(await readMissedCount(), 0);
+  });
+
+  async function issueChallengeOnLastDay({ club, a, b }) {
+    const issuedAt = Date.parse(`${(await club.readStandings()).season.endDate}T12:00Z`);
+    return { issuedAt, challengeId: await club.issueChallenge(b, a, { now: issuedAt }) };
+  }
+
+  test('ignores an expiry after the season’s last day', async () => {
+    const { club, a, b } = await createFixture();
+    const { issuedAt } = await issueChallengeOnLastDay({ club, a, b });
+    await backend.runJob('expireChallenges', { now: issuedAt + PAST_72_HOURS });
+    assert.deepEqual(await club.listDocuments('missedChallenges'), []);
+  });
+
+  test('ignores a decline after the season’s last day', async () => {
+    const { club, a, b } = await createFixture();
+    const { issuedAt, challengeId } = await issueChallengeOnLastDay({ club, a, b });
+    await club.runCommand(a, 'challenges.decline', { challengeId }, { now: issuedAt + DAY_MS });
+    assert.deepEqual(await club.listDocuments('missedChallenges'), []);
+  });
+
   test('ignores an expiry that a late job finds after a newer acceptance', async () => {
     const { club, a, b, readMissedCount } = await createFixture();
     await club.issueChallenge(b, a);

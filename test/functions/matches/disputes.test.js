@@ -81,6 +81,15 @@ describe('a result that an organizer posted', () => {
   });
 });
 
+test('a resent dispute stores its edited reason', async () => {
+  const club = await createLadderClub(backend, 2);
+  const [a, b] = club.playerIds;
+  const matchId = await club.winChallenge(b, a);
+  await club.runCommand(a, 'disputeMatch', { matchId, reason: 'I won' });
+  await club.runCommand(a, 'disputeMatch', { matchId, reason: 'I won 6–4 6–3' });
+  assert.equal((await club.readDocument('matches', matchId)).dispute.reason, 'I won 6–4 6–3');
+});
+
 describe('an organizer’s ruling', () => {
   async function readRecord(club, userId, opponentId) {
     const { wins, losses } = await club.readDocument(

@@ -33,6 +33,13 @@ describe('details', () => {
     await assertRefused(createTestTournament(fullClub), 'tournament-limit');
   });
 
+  test('a resent creation applies its edits and keeps the entries', async () => {
+    const tournament = await createTestTournament(club, { entrantIds: [playerIds[0]] });
+    await tournament.runCommand(organizerId, 'tournaments.create', { ...tournament.input, drawSize: 8 });
+    const { drawSize, entrantIds } = await tournament.readTournament();
+    assert.deepEqual({ drawSize, entrantIds }, { drawSize: 8, entrantIds: [playerIds[0]] });
+  });
+
   test('an edit keeps the entries', async () => {
     const tournament = await createTestTournament(club, { entrantIds: [playerIds[0]] });
     await updateTournament(tournament, { name: 'Summer Open' });
