@@ -1,5 +1,6 @@
 import { RESPONSE_WINDOW_MS } from '../../functions/domain/challenges.js';
-import { DAY_MS, MINUTE_MS } from '../../functions/domain/time.js';
+import { findEntry } from '../../functions/domain/standings.js';
+import { MINUTE_MS } from '../../functions/domain/time.js';
 import { listSlotStarts, withMatchCommands } from '../support/ladderClub.js';
 import { createTestClub } from '../support/testClub.js';
 import { expect, test } from './support/fixtures.js';
@@ -14,8 +15,13 @@ async function createClub(backend, arena) {
 test('acceptance check 10: challenge expiry', async ({ backend, openApp }) => {
   const { club, anaId, benId } = await createClub(backend);
   await club.issueChallenge(benId, anaId, { now: Date.now() - RESPONSE_WINDOW_MS - MINUTE_MS });
-  const page = await openApp(benId, '/Tabs/Play');
+  // The clock is installed before the app starts its timers.
+  const page = await openApp(null, 'about:blank');
+  await page.clock.install({ time: Date.now() - 3 * MINUTE_MS });
+  await page.goto(`/Tabs/Play?signInAs=${benId}`);
+  await expect(getText(page, 'Waiting for an answer')).toBeVisible();
 
+  await page.clock.fastForward(3 * MINUTE_MS);
   await page.getByRole('button', { name: /Ana Alves.*Expired/ }).click();
   await expect(getText(page, /wasn’t answered within 72 hours/)).toBeVisible();
   await getButton(page, 'New challenge').click();
@@ -59,10 +65,16 @@ test('an offered time whose last court is taken cannot be accepted', async ({ ba
   await expect(getButton(page, 'Accept')).toBeDisabled();
 });
 
-test('declining a challenge closes it', async ({ backend, openApp }) => {
+test('a second decline lets the organizer set the player away in one tap', async ({ backend, openApp }) => {
   const { club, anaId, benId } = await createClub(backend);
-  await club.issueChallenge(benId, anaId, { now: Date.now() - DAY_MS });
-  const page = await openApp(anaId);
+  await club.runCommand(anaId, 'challenges.decline', {
+    challengeId: await club.issueChallenge(benId, anaId),
+  });
+  await club.issueChallenge(benId, anaId);
+  const [page, organizerPage] = await Promise.all([
+    openApp(anaId),
+    openApp(club.organizerId, '/OrganizerQueue'),
+  ]);
 
   await openTab(page, 'Play');
   await page.getByRole('button', { name: /Ben challenged you/ }).click();
@@ -70,6 +82,10 @@ test('declining a challenge closes it', async ({ backend, openApp }) => {
   await getButton(getSheet(page), 'Decline').click();
 
   await expect(getText(page, 'This challenge was declined.')).toBeVisible();
+
+  await getButton(organizerPage, 'Set away: Ana Alves').click();
+  await expect(getText(organizerPage, 'Nothing to settle')).toBeVisible();
+  expect(findEntry(await club.readStandings(), anaId).away).toMatchObject({ until: null });
 });
 
 test('accepting reveals the phone that the challenger shares', async ({ backend, openApp }) => {

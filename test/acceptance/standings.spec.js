@@ -24,6 +24,9 @@ test('acceptance check 2: challenge eligibility', async ({ backend, openApp }) =
   await page.getByRole('tab', { name: /^Overall/ }).click();
   await expect(getRankingRow(page, '1st, Olga Organizer')).toBeAttached();
   await expect(getChallengeButtons(page)).toHaveAccessibleName('Challenge: Dev Desai');
+
+  await getButton(page, 'How rankings work').click();
+  await expect(getSheet(page)).toContainText('Challenge the player directly above you.');
 });
 
 test('acceptance check 11: season trend', async ({ backend, openApp }) => {

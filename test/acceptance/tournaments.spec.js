@@ -37,6 +37,9 @@ test('acceptance check 6: bracket draw and advance', async ({ backend, openApp }
   await expect(page.getByLabel('Quarter-final, match 4')).toContainText('6–4 6–4');
   await expect(page.getByLabel('Semi-final, match 1')).toContainText(/Ana Alves.*To be decided/);
   await expect(page.getByLabel('Semi-final, match 2')).toContainText(/Ben Braun.*Finn Faber/);
+
+  await backend.runCommand(club.playerIds[2], 'deleteAccount');
+  await expect(page.getByLabel('Quarter-final, match 4')).toContainText(/Former player.*Finn Faber/);
 });
 
 test('a player enters a tournament and withdraws', async ({ backend, openApp }) => {
