@@ -31,13 +31,18 @@ export function ArenaDetailsFields({ control, placement }) {
         autoCapitalize="words"
         autoComplete="street-address"
       />
-      <FormField control={control} name="city" component={CityField} onSelect={placement.placeAtCity} />
+      <FormField
+        control={control}
+        name="city"
+        component={CityField}
+        onSelect={placement.setLocationFromCity}
+      />
       <Button
         variant="secondary"
         icon="locate"
         label="Use my current location"
         isLoading={placement.isLocating}
-        onPress={placement.placeAtDevice}
+        onPress={placement.setLocationFromDevice}
       />
       {locationFailure && <Notice tone="warning" message={LOCATION_FAILURE_MESSAGES[locationFailure]} />}
       {pin && (

@@ -52,7 +52,7 @@ export function OfferedTimesPicker({ times, value, onChange }) {
       <QueryView queries={times.queries} skeletonRowCount={2}>
         {renderFreeStarts}
       </QueryView>
-      <AppText variant="caption" aria-live="polite">
+      <AppText variant="caption" accessibilityLiveRegion="polite">
         {`${value.length} of ${MAX_OFFERED_START_COUNT} times offered. No court is held until one is accepted.`}
       </AppText>
       {value.map((start) => (

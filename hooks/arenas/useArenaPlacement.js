@@ -17,7 +17,7 @@ export function useArenaPlacement({ control, setValue }) {
     }
   }
 
-  function placeArena(city, point) {
+  function setLocation(city, point) {
     setMapCenter(point);
     setValues({ city: city.name, timezone: city.timezone, lat: point.lat, lng: point.lng });
   }
@@ -28,10 +28,10 @@ export function useArenaPlacement({ control, setValue }) {
     isLocating,
     locationFailure: failure,
     movePin: setValues,
-    placeAtCity: (city) => placeArena(city, city),
-    async placeAtDevice() {
+    setLocationFromCity: (city) => setLocation(city, city),
+    async setLocationFromDevice() {
       const { point } = await requestLocation();
-      if (point) placeArena(findNearest(getCities(), point), point);
+      if (point) setLocation(findNearest(getCities(), point), point);
     },
   };
 }

@@ -67,7 +67,7 @@ export function GuideHomeScreen({ navigation }) {
       )}
       {results?.length > 0 && (
         <>
-          <AppText variant="caption" aria-live="polite">
+          <AppText variant="caption" accessibilityLiveRegion="polite">
             {results.length === 1 ? '1 answer' : `${results.length} answers, best first`}
           </AppText>
           {results.map((article) => (

@@ -34,12 +34,12 @@ export function LearnToScoreScreen() {
   const isOver = isMatchOver(scoreboard);
   const isDecidingSetFixed = hasDecidingSetStarted(scoreboard);
 
-  function restartFrom(startingScoreboard) {
+  function loadScoreboard(startingScoreboard) {
     startFrom(startingScoreboard);
     scrollRef.current.scrollTo({ y: 0 });
   }
 
-  const restartMatch = () => restartFrom(INITIAL_SCOREBOARD);
+  const restartMatch = () => loadScoreboard(INITIAL_SCOREBOARD);
 
   const controls = (
     <View style={tw`flex-row items-center gap-2`}>
@@ -88,7 +88,7 @@ export function LearnToScoreScreen() {
               isCompact
               variant="secondary"
               label={label}
-              onPress={() => restartFrom(SCOREBOARD_PRESETS[preset])}
+              onPress={() => loadScoreboard(SCOREBOARD_PRESETS[preset])}
               style={tw`grow w-2/5`}
             />
           ))}

@@ -47,13 +47,15 @@ function AwayForm({ entry, onDone }) {
     ? { subject: 'You’re', goAway: 'Set me away', comeBack: 'I’m back' }
     : { subject: `${firstName} is`, goAway: `Set ${firstName} away`, comeBack: `${firstName} is back` };
 
-  function finishWith(message) {
+  function closeScreenWithToast(message) {
     showToast(message);
     onDone();
   }
-  const goAway = useCommand('standings.goAway', { onSuccess: () => finishWith(`${labels.subject} away.`) });
+  const goAway = useCommand('standings.goAway', {
+    onSuccess: () => closeScreenWithToast(`${labels.subject} away.`),
+  });
   const comeBack = useCommand('standings.comeBack', {
-    onSuccess: () => finishWith(`${labels.subject} back.`),
+    onSuccess: () => closeScreenWithToast(`${labels.subject} back.`),
   });
   const isReturning = away !== null && until === away.until && !goAway.isPending;
 
