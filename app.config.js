@@ -20,6 +20,8 @@ export default {
     allowBackup: false,
   },
   plugins: [
+    // The iOS 27 SDK requires the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-font',
     'expo-web-browser',
     ['expo-secure-store', { faceIDPermission: false }],

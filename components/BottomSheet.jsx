@@ -6,19 +6,27 @@ import { AppText } from './AppText.jsx';
 import { IconButton } from './IconButton.jsx';
 
 const SLIDE_DISTANCE = 80;
+const PRESENT_DELAY_MS = 40;
 
 /** Open while mounted. The backdrop, the close button and Android's back button call `onClose`. */
 export function BottomSheet({ title, onClose, children }) {
   const insets = useSafeAreaInsets();
   const [translateY] = useState(() => new Animated.Value(SLIDE_DISTANCE));
+  const [isPresented, setIsPresented] = useState(false);
 
-  // The Modal itself does not animate: iOS cannot present one modal while another is being dismissed.
+  // iOS cannot present a modal while another is being dismissed, and one sheet often replaces another.
+  // So the Modal has no animation of its own, and is presented after the previous one's dismissal.
   useEffect(() => {
-    Animated.timing(translateY, { toValue: 0, duration: 160, useNativeDriver: true }).start();
+    const timeoutId = setTimeout(() => {
+      setIsPresented(true);
+      Animated.timing(translateY, { toValue: 0, duration: 160, useNativeDriver: true }).start();
+    }, PRESENT_DELAY_MS);
+    return () => clearTimeout(timeoutId);
   }, [translateY]);
 
   return (
     <Modal
+      visible={isPresented}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

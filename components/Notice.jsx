@@ -3,6 +3,7 @@ import { palette } from '../constants/palette.js';
 import { tw } from '../constants/tw.js';
 import { AppText } from './AppText.jsx';
 import { Icon } from './Icon.jsx';
+import { useErrorAnnouncement } from './useErrorAnnouncement.js';
 
 const TONES = {
   info: { background: 'bg-gray-100', color: palette.gray[600], icon: 'information-circle' },
@@ -13,10 +14,10 @@ const TONES = {
 
 export function Notice({ message, tone = 'info', icon, style }) {
   const { background, color, icon: toneIcon } = TONES[tone];
+  useErrorAnnouncement(tone === 'error' ? message : null);
   return (
     <View
       role={tone === 'error' ? 'alert' : undefined}
-      aria-live="polite"
       style={[tw.style('flex-row gap-2 rounded-xl px-3 py-2.5', background), style]}
     >
       <Icon name={icon ?? toneIcon} size={18} color={color} style={tw`mt-px`} />

@@ -36,7 +36,8 @@ await runLauncher(async () => {
   const expoProcess = startProcess('expo', ['start', 'dev', '--port', String(appPort)], {
     stdout: 'inherit',
     stderr: 'inherit',
-    env: EXPO_ENVIRONMENT,
+    // Expo Go on an iPhone requires the CLI's Expo account, which offline mode omits.
+    env: options.phone ? {} : EXPO_ENVIRONMENT,
   });
   await Promise.all([
     expoProcess,

@@ -7,14 +7,21 @@ import { palette } from '../constants/palette.js';
  * `onSelectMarker(id)` and `onSelectPoint({ lat, lng })` are optional; with neither, the map is static.
  * Only an entry may import this file, because react-native-maps requires its native module at import.
  */
-export function ArenaMap({ region, markers, userPoint, onSelectMarker, onSelectPoint }) {
+export function ArenaMap({
+  region,
+  markers,
+  userPoint,
+  onSelectMarker,
+  onSelectPoint,
+  provider = PROVIDER_GOOGLE,
+}) {
   const isInteractive = Boolean(onSelectMarker ?? onSelectPoint);
   const handlePress = ({ nativeEvent: { coordinate } }) =>
     onSelectPoint?.({ lat: coordinate.latitude, lng: coordinate.longitude });
 
   return (
     <MapView
-      provider={PROVIDER_GOOGLE}
+      provider={provider}
       style={StyleSheet.absoluteFill}
       region={region}
       showsUserLocation={Boolean(userPoint)}

@@ -13,7 +13,8 @@ export function useLiveQuery(source, { isPinned = false } = {}) {
   const queryClient = useQueryClient();
   const sourceJson = JSON.stringify(source);
   const [failure, setFailure] = useState(null);
-  const error = failure?.sourceJson === sourceJson ? failure.error : null;
+  if (failure && failure.sourceJson !== sourceJson) setFailure(null);
+  const error = failure?.error ?? null;
 
   // The listener supplies the data, so the query function runs only for pull-to-refresh.
   const {

@@ -7,7 +7,13 @@ export function SwitchRow({ label, hint, value, onChange, disabled = false }) {
       title={label}
       subtitle={hint}
       action={
-        <Switch aria-label={label} hitSlop={12} value={value} onValueChange={onChange} disabled={disabled} />
+        <Switch
+          accessibilityLabel={label}
+          hitSlop={12}
+          value={value}
+          onValueChange={onChange}
+          disabled={disabled}
+        />
       }
     />
   );

@@ -32,7 +32,7 @@ export const blockInputSchema = z
     error: 'A weekly block can run for at most a year.',
   });
 
-export function listSeriesDates({ date, untilDate }) {
+function listSeriesDates({ date, untilDate }) {
   const repeatCount = untilDate ? Math.floor(countDaysBetween(date, untilDate) / DAYS_PER_WEEK) : 0;
   return Array.from({ length: repeatCount + 1 }, (_, index) => addDays(date, index * DAYS_PER_WEEK));
 }

@@ -75,6 +75,20 @@ test('a member who is removed while the app is open loses the screens and the sa
   await expect.poll(() => readStoredText(page)).not.toContain('Ana Alves');
 });
 
+test('a removed member who is approved again gets the screens back without a restart', async ({
+  openApp,
+}) => {
+  const page = await openApp(benId);
+  await expect(getButton(page, 'Challenge')).toBeVisible();
+  await club.runCommand(club.organizerId, 'arenas.removeMember', { userId: benId });
+  await expect(getButton(page, 'Find an arena')).toBeVisible();
+
+  await club.runCommand(benId, 'arenas.requestToJoin');
+  await club.runCommand(club.organizerId, 'arenas.approveMember', { userId: benId, classId: club.classId });
+
+  await expect(getButton(page, 'Challenge')).toBeVisible();
+});
+
 test('a second account on the same phone finds nothing of the first', async ({ openApp }) => {
   const page = await openApp(benId, '/Settings');
   await waitUntilCached(page, 'Ana Alves');

@@ -2,8 +2,7 @@ import { applyMatchToBracket, drawBracket, findFixture } from '../../../function
 import { createOpenTournament } from '../../../functions/domain/tournaments.js';
 
 /** Returns 'seed1', 'seed2', and so on. */
-export const createSeedIds = (entryCount) =>
-  Array.from({ length: entryCount }, (_, index) => `seed${index + 1}`);
+const createSeedIds = (entryCount) => Array.from({ length: entryCount }, (_, index) => `seed${index + 1}`);
 
 export const createDrawnTournament = (entryCount, drawSize) =>
   drawBracket({
