@@ -20,7 +20,13 @@ const codeHashKey = defineSecret('CODE_HASH_KEY');
 
 const REQUIRED_PARAMETERS = [region, mailFrom, smtpHost, smtpPort, smtpUser, smtpPassword, codeHashKey];
 
-export const FUNCTION_OPTIONS = { region, memory: '256MiB', secrets: [smtpPassword, codeHashKey] };
+// The default of 80 concurrent calls would exceed the memory, if each held the standings of a full arena.
+export const FUNCTION_OPTIONS = {
+  region,
+  memory: '256MiB',
+  concurrency: 20,
+  secrets: [smtpPassword, codeHashKey],
+};
 
 function validateParameters() {
   const missingNames = REQUIRED_PARAMETERS.filter((parameter) => !parameter.value()).map(({ name }) => name);

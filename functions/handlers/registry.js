@@ -21,7 +21,7 @@ const AREAS = [
 const mergeHandlers = (kind) => Object.assign({}, ...AREAS.map((area) => area[kind]));
 
 /**
- * name → { access, input, run(context, input), conflictReason? }.
+ * name → { access, input, run(context, input), preload?, conflictReason? }.
  * 'postResult' is a callable of its own; 'challenges.issue' is a command of the callable 'challenges'.
  */
 export const COMMANDS = mergeHandlers('commands');

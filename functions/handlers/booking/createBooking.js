@@ -23,13 +23,12 @@ export const createBooking = {
     challengeId: idSchema.nullable().default(null),
   }),
   conflictReason: 'slot-taken',
-  async run(context, { courtId, start, challengeId }) {
-    const { arena, userId, now } = context;
-    const [allowance, blocksDocument] = await context.transaction.getDocuments([
-      getAllowanceRef(context, userId),
-      getBlocksRef(context),
-    ]);
 
+  preload: (context) =>
+    context.transaction.getDocuments([getAllowanceRef(context, context.userId), getBlocksRef(context)]),
+
+  async run(context, { courtId, start, challengeId }, [allowance, blocksDocument]) {
+    const { arena, userId, now } = context;
     const ownBooking = listUpcomingBookings(allowance, now).find((booking) =>
       isSameSlot(booking, { courtId, start }),
     );

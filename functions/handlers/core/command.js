@@ -22,23 +22,34 @@ async function authorizeProfile(context) {
   return { ...context, profile, membership };
 }
 
-async function authorizeMember(context, data) {
-  const { arenaId } = parseInput(arenaScopeSchema, data);
+async function authorizeMember(context, arenaId, access) {
   const [membership, arena] = await context.transaction.getDocuments([
     getMembershipRef(context, context.userId),
     getArenaRef(context, arenaId),
   ]);
   if (membership?.status !== 'active' || membership.arenaId !== arenaId) throw new Refusal('not-member');
+  if (access === 'organizer' && membership.role !== 'organizer') throw new Refusal('not-organizer');
   return { ...context, membership, arena };
 }
 
-async function authorizeOrganizer(context, data) {
-  const memberContext = await authorizeMember(context, data);
-  if (memberContext.membership.role !== 'organizer') throw new Refusal('not-organizer');
-  return memberContext;
+async function runProfileCommand(command, context, input) {
+  return command.run(await authorizeProfile(context), input);
 }
 
-const AUTHORIZERS = { profile: authorizeProfile, member: authorizeMember, organizer: authorizeOrganizer };
+async function runArenaCommand(command, context, input, data) {
+  const { arenaId } = parseInput(arenaScopeSchema, data);
+  const authorization = authorizeMember(context, arenaId, command.access);
+  const preload = command.preload?.({ ...context, arena: { id: arenaId } }, input);
+  // Both settle first, so that a refused caller learns nothing from a failure of `preload`.
+  await Promise.allSettled([authorization, preload]);
+  return command.run(await authorization, input, await preload);
+}
+
+const TRANSACTION_RUNNERS = {
+  profile: runProfileCommand,
+  member: runArenaCommand,
+  organizer: runArenaCommand,
+};
 
 /**
  * Validates `data`, checks the caller against `command.access`, and runs the command.
@@ -46,17 +57,18 @@ const AUTHORIZERS = { profile: authorizeProfile, member: authorizeMember, organi
  * 'public' and 'token' (any signed-in caller) commands open their own transactions.
  * 'profile' commands run in a transaction, with `context.profile` and `context.membership` (or null).
  * 'member' and 'organizer' commands require `data.arenaId`, and run in a transaction with
- * `context.membership` and `context.arena`.
+ * `context.membership` and `context.arena`. Their optional `preload(context, input)` reads in the same round
+ * trip as the access check, and its result is the third argument of `run`.
  */
 export async function executeCommand(command, context, data) {
   if (command.access !== 'public' && !context.userId) throw new Refusal('signed-out');
   const input = parseInput(command.input, data);
   if (command.access === 'public' || command.access === 'token') return command.run(context, input);
 
-  const authorizeCaller = AUTHORIZERS[command.access];
+  const runCommand = TRANSACTION_RUNNERS[command.access];
   return runTransaction(
     context,
-    async (transactionContext) => command.run(await authorizeCaller(transactionContext, data), input),
+    (transactionContext) => runCommand(command, transactionContext, input, data),
     { conflictReason: command.conflictReason },
   );
 }

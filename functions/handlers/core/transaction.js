@@ -1,3 +1,4 @@
+import DataLoader from 'dataloader';
 import { GrpcStatus } from 'firebase-admin/firestore';
 import pRetry from 'p-retry';
 import { Refusal } from '../../domain/refusal.js';
@@ -19,10 +20,13 @@ async function runWithBufferedWrites(firestoreTransaction, operation) {
       bufferedWrites.push({ methodName, writeArguments });
     };
 
+  // Merges the reads that start in the same tick into one round trip.
+  const snapshotLoader = new DataLoader((refs) => firestoreTransaction.getAll(...refs), { cache: false });
+  const getDocument = async (ref) => toDocument(await snapshotLoader.load(ref));
+
   const result = await operation({
-    getDocument: async (ref) => toDocument(await firestoreTransaction.get(ref)),
-    getDocuments: async (refs) =>
-      refs.length ? (await firestoreTransaction.getAll(...refs)).map(toDocument) : [],
+    getDocument,
+    getDocuments: (refs) => Promise.all(refs.map(getDocument)),
     runQuery: async (query) => (await firestoreTransaction.get(query)).docs.map(toDocument),
     create: createBufferedMethod('create'),
     set: createBufferedMethod('set'),

@@ -58,12 +58,14 @@ export const postResult = {
   access: 'member',
   input,
 
-  async run(context, { challengeId, matchId, friendly, ...outcome }) {
+  preload: (context, target) => Promise.all([readPostTarget(context, target), loadStandingsDraft(context)]),
+
+  async run(
+    context,
+    { challengeId, matchId, friendly, ...outcome },
+    [{ match, challenge, pairMatches }, draft],
+  ) {
     const { userId, membership, arena, now } = context;
-    const [{ match, challenge, pairMatches }, draft] = await Promise.all([
-      readPostTarget(context, { challengeId, matchId, friendly }),
-      loadStandingsDraft(context),
-    ]);
     const { standings } = draft;
 
     const refusal = getPostRefusal(match, {
