@@ -4,7 +4,9 @@ import { Button } from '../../components/Button.jsx';
 import { CommandFeedback } from '../../components/CommandFeedback.jsx';
 import { ListRow } from '../../components/ListRow.jsx';
 import { Page } from '../../components/Page.jsx';
+import { PageList } from '../../components/PageList.jsx';
 import { ReorderButtons } from '../../components/standings/ReorderButtons.jsx';
+import { tw } from '../../constants/tw.js';
 import { useMember } from '../../context/AccountContext.js';
 import { moveItem } from '../../functions/domain/lists.js';
 import { useCommand } from '../../hooks/useCommand.js';
@@ -26,6 +28,7 @@ export function ClassesScreen() {
       eyebrow="Organizer"
       title="Classes"
       queries={queries}
+      isScrollable={false}
       footer={
         <>
           <CommandFeedback commands={[reorderClasses]} />
@@ -33,24 +36,31 @@ export function ClassesScreen() {
         </>
       }
     >
-      <AppText tone="secondary">Highest class first. Tap one to rename or delete it.</AppText>
-      {classes.map((playerClass, index) => (
-        <ListRow
-          key={playerClass.id}
-          title={playerClass.name}
-          subtitle={formatPlayerCount(standings, playerClass.id)}
-          onPress={() => setSheet({ playerClass })}
-          action={
-            <ReorderButtons
-              name={playerClass.name}
-              index={index}
-              itemCount={classes.length}
-              disabled={reorderClasses.isPending}
-              onMove={(toIndex) => moveClass(index, toIndex)}
-            />
-          }
-        />
-      ))}
+      <PageList
+        queries={queries}
+        data={classes}
+        ListHeaderComponent={
+          <AppText tone="secondary" style={tw`mb-3`}>
+            Highest class first. Tap one to rename or delete it.
+          </AppText>
+        }
+        renderItem={({ item: playerClass, index }) => (
+          <ListRow
+            title={playerClass.name}
+            subtitle={formatPlayerCount(standings, playerClass.id)}
+            onPress={() => setSheet({ playerClass })}
+            action={
+              <ReorderButtons
+                name={playerClass.name}
+                index={index}
+                itemCount={classes.length}
+                disabled={reorderClasses.isPending}
+                onMove={(toIndex) => moveClass(index, toIndex)}
+              />
+            }
+          />
+        )}
+      />
       {sheet && <ClassSheet playerClass={sheet.playerClass} onClose={() => setSheet(null)} />}
     </Page>
   );

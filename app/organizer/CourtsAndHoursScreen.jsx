@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { View } from 'react-native';
 import { AppText } from '../../components/AppText.jsx';
 import { AffectedBookingsSheet } from '../../components/booking/AffectedBookingsSheet.jsx';
 import { HoursFields } from '../../components/booking/HoursFields.jsx';
@@ -10,7 +11,9 @@ import { CommandFeedback } from '../../components/CommandFeedback.jsx';
 import { DiscardSheet } from '../../components/DiscardSheet.jsx';
 import { ListRow } from '../../components/ListRow.jsx';
 import { Page } from '../../components/Page.jsx';
+import { PageList } from '../../components/PageList.jsx';
 import { Section } from '../../components/Section.jsx';
+import { tw } from '../../constants/tw.js';
 import { useMember } from '../../context/AccountContext.js';
 import { useToast } from '../../context/ToastContext.js';
 import { hoursSchema } from '../../functions/domain/schedule.js';
@@ -51,45 +54,43 @@ function HoursSection() {
   );
 }
 
-function CourtsSection() {
-  const { arena } = useMember();
+export function CourtsAndHoursScreen() {
+  const { arena, queries } = useMember();
   // `{ court }` while the sheet is open, where `court` is null for a new one.
   const [selection, setSelection] = useState(null);
 
-  return (
-    <Section
-      title="Courts"
-      action={
-        <Button
-          isCompact
-          variant="text"
-          icon="add"
-          label="Add a court"
-          onPress={() => setSelection({ court: null })}
-        />
-      }
-    >
-      {arena.courts.map((court) => (
-        <ListRow
-          key={court.id}
-          icon={court.active ? 'tennisball' : 'lock-closed'}
-          tone={court.active ? 'white' : 'gray'}
-          title={court.name}
-          subtitle={court.active ? 'Open for booking' : 'Closed'}
-          onPress={() => setSelection({ court })}
-        />
-      ))}
-      {selection && <CourtSheet court={selection.court} onClose={() => setSelection(null)} />}
-    </Section>
-  );
-}
-
-export function CourtsAndHoursScreen() {
-  const { queries } = useMember();
-  return (
-    <Page eyebrow="Organizer" title="Courts and" accent="hours" queries={queries}>
+  const header = (
+    <View style={tw`gap-3 mb-2`}>
       <HoursSection />
-      <CourtsSection />
+      <Section
+        title="Courts"
+        action={
+          <Button
+            isCompact
+            variant="text"
+            icon="add"
+            label="Add a court"
+            onPress={() => setSelection({ court: null })}
+          />
+        }
+      />
+    </View>
+  );
+
+  const renderCourt = ({ item: court }) => (
+    <ListRow
+      icon={court.active ? 'tennisball' : 'lock-closed'}
+      tone={court.active ? 'white' : 'gray'}
+      title={court.name}
+      subtitle={court.active ? 'Open for booking' : 'Closed'}
+      onPress={() => setSelection({ court })}
+    />
+  );
+
+  return (
+    <Page eyebrow="Organizer" title="Courts and" accent="hours" queries={queries} isScrollable={false}>
+      <PageList queries={queries} data={arena.courts} ListHeaderComponent={header} renderItem={renderCourt} />
+      {selection && <CourtSheet court={selection.court} onClose={() => setSelection(null)} />}
     </Page>
   );
 }
