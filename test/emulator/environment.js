@@ -9,8 +9,8 @@ export const getLocalPorts = () => getPorts(Number(process.env.PORT ?? DEFAULT_A
 export const getEmulatorDirectory = () =>
   fileURLToPath(new URL(`../../.build/emulators-${getLocalPorts().app}`, import.meta.url));
 
-export const getFunctionUrl = (functionName) =>
-  `http://127.0.0.1:${getLocalPorts().functions}/${PROJECT_ID}/us-central1/${functionName}`;
+export const getFunctionsUrl = () =>
+  `http://127.0.0.1:${getLocalPorts().functions}/${PROJECT_ID}/us-central1`;
 
 /** Points the Admin SDK of this process, and of its subprocesses, at the emulators. */
 export function setEmulatorEnvironment() {
