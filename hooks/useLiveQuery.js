@@ -2,6 +2,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useServices } from '../context/ServicesContext.js';
 import { fetchSource, subscribeToSource } from '../firebase/reads.js';
+import { findListedDocument } from './findListedDocument.js';
 
 /**
  * Listens to `source` (null for none) and returns `{ data, error, updatedAt, refetch }`.
@@ -25,6 +26,8 @@ export function useLiveQuery(source, { isPinned = false } = {}) {
     queryKey: ['live', source],
     queryFn: () => fetchSource(firebase, source),
     enabled: false,
+    initialData: () => findListedDocument(queryClient, source)?.data,
+    initialDataUpdatedAt: () => findListedDocument(queryClient, source)?.updatedAt,
     meta: { isPinned },
   });
 
