@@ -16,7 +16,7 @@ export function Chip({ label, isSelected, onPress, role = 'radio', disabled = fa
         disabled && 'opacity-40',
       )}
     >
-      <AppText weight="bold" tone={isSelected ? 'white' : 'green'} style={tw`tabular-nums`}>
+      <AppText weight="bold" tone={isSelected ? 'white' : 'green'}>
         {label}
       </AppText>
     </Touchable>

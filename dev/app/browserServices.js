@@ -1,4 +1,4 @@
-import { createNavigationContainerRef } from '@react-navigation/native';
+import { createNavigationContainerRef, getStateFromPath } from '@react-navigation/native';
 import { browserSessionPersistence } from 'firebase/auth';
 import { BrowserMap } from './BrowserMap.jsx';
 import { createBrowserSecureStore } from './browserSecureStore.js';
@@ -8,7 +8,12 @@ import { createEmulatorServices } from './emulatorServices.js';
 // Each screen has an address, such as /MatchDetail?matchId=…, and the browser's back button works.
 const navigationProps = {
   ref: createNavigationContainerRef(),
-  linking: { prefixes: [], config: { initialRouteName: 'Tabs' } },
+  linking: {
+    prefixes: [],
+    config: { initialRouteName: 'Tabs' },
+    // A reload inside the guide's own stack would leave that stack without its first screen.
+    getStateFromPath: (path, config) => getStateFromPath(path.replace(/(Tabs\/Guide)\/.*/, '$1'), config),
+  },
   documentTitle: { enabled: false },
 };
 
