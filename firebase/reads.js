@@ -18,7 +18,7 @@ import {
  *   { path: ['arenas'], filters: [[field, operator, value]], order: [[field, direction]], limit } reads an array.
  */
 
-const isDocumentSource = (source) => source.path.length % 2 === 0;
+export const isDocumentSource = (source) => source.path.length % 2 === 0;
 
 const toDocument = (snapshot) => (snapshot.exists() ? { ...snapshot.data(), id: snapshot.id } : null);
 

@@ -1,9 +1,11 @@
+import { isDocumentSource } from '../firebase/reads.js';
+
 /**
  * Returns `{ data, updatedAt }` for the newest copy of the document `source` in any cached list, or undefined.
  * With it, a row opens its detail screen at once, and offline too.
  */
 export function findListedDocument(queryClient, source) {
-  if (!source) return undefined;
+  if (!source || !isDocumentSource(source)) return undefined;
   const collectionPath = source.path.slice(0, -1).join('/');
   const documentId = source.path.at(-1);
 
