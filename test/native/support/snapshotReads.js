@@ -3,6 +3,8 @@ import { readFileSync } from 'node:fs';
 
 export const demoSnapshot = JSON.parse(readFileSync('.build/demoSnapshot.json', 'utf8'));
 
+export const { isDocumentSource } = jest.requireActual('../../../firebase/reads.js');
+
 const OPERATORS = {
   '==': (value, operand) => value === operand,
   '<': (value, operand) => value < operand,
@@ -15,7 +17,7 @@ const OPERATORS = {
 
 function evaluateSource({ path, filters = [], order = [], limit }) {
   const sourcePath = path.join('/');
-  if (path.length % 2 === 0) return demoSnapshot.documentsByPath[sourcePath] ?? null;
+  if (isDocumentSource({ path })) return demoSnapshot.documentsByPath[sourcePath] ?? null;
 
   const [[orderField, direction] = ['id', 'asc']] = order;
   return Object.entries(demoSnapshot.documentsByPath)
