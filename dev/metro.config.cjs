@@ -1,7 +1,8 @@
-const { dirname } = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
+const productionConfig = require('../metro.config.cjs');
 
 const config = getDefaultConfig(__dirname);
-config.watchFolders.push(dirname(__dirname));
+config.watchFolders.push(productionConfig.projectRoot);
+config.transformer.getTransformOptions = productionConfig.transformer.getTransformOptions;
 
 module.exports = config;
