@@ -18,6 +18,9 @@ export default {
     adaptiveIcon: { foregroundImage: './assets/logo.png', backgroundColor: BRAND_COLOR },
     // The persisted cache holds the arena's members-only data.
     allowBackup: false,
+    blockedPermissions: ['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE'].map(
+      (name) => `android.permission.${name}`,
+    ),
   },
   plugins: [
     // The iOS 27 SDK requires the scene life cycle.
@@ -31,6 +34,7 @@ export default {
       {
         locationWhenInUsePermission:
           'Upcourt uses your location to list the nearest arenas. Your exact location stays on this phone.',
+        motionUsagePermission: false,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
       },
