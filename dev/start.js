@@ -4,7 +4,7 @@ import pRetry from 'p-retry';
 import { MINUTE_MS } from '../functions/domain/time.js';
 import { JOBS } from '../functions/handlers/registry.js';
 import { getLocalPorts } from '../test/emulator/environment.js';
-import { startEmulators } from '../test/emulator/launcher.js';
+import { runWithoutTriggers, startEmulators } from '../test/emulator/launcher.js';
 import { EXPO_ENVIRONMENT, runLauncher, startProcess } from '../test/emulator/processes.js';
 import { connectDemoBackend } from './demo/backend.js';
 import { seedDemo } from './demo/seed.js';
@@ -31,7 +31,7 @@ await runLauncher(async () => {
   const { logPath } = await startEmulators({ host: options.phone ? '0.0.0.0' : '127.0.0.1' });
   console.log(`Emulator log: ${logPath}\nCreating the demo club…`);
   const backend = connectDemoBackend();
-  await seedDemo(backend);
+  await runWithoutTriggers(() => seedDemo(backend));
 
   const expoProcess = startProcess('expo', ['start', 'dev', '--port', String(appPort)], {
     stdout: 'inherit',

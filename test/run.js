@@ -1,51 +1,50 @@
 import { connectDemoBackend } from '../dev/demo/backend.js';
 import { seedDemo } from '../dev/demo/seed.js';
-import { startEmulators } from './emulator/launcher.js';
+import { runWithoutTriggers, startEmulators } from './emulator/launcher.js';
 import { findChromium, PrerequisiteError } from './emulator/prerequisites.js';
 import { runLauncher, startProcess } from './emulator/processes.js';
 import { writeDemoSnapshot } from './support/demoSnapshot.js';
+import { createTestBackend } from './support/testBackend.js';
 import { exportWebApp, serveWebApp } from './support/webApp.js';
 
 // Differs from the ports of `npm run dev`, so that both can run at once.
 process.env.PORT ??= '8181';
 
-const runProgram = (command, ...commandArguments) =>
-  startProcess(command, commandArguments, { stdout: 'inherit', stderr: 'inherit' });
+/** Prints the program's output when it ends, because several suites run at once. */
+async function runProgram(command, ...commandArguments) {
+  const result = await startProcess(command, commandArguments, { all: true, reject: false });
+  console.log(`\n$ ${result.command} (${Math.round(result.durationMs / 1000)} s)\n${result.all}`);
+  if (result.failed) throw result;
+}
 
 const runNodeTests = (directory) =>
   runProgram('node', '--test', '--test-concurrency=2', '--test-reporter=spec', directory);
 
-const backend = connectDemoBackend();
-
 let emulatorStart;
 const requireEmulators = () => (emulatorStart ??= startEmulators());
 
-let demoSeed;
-const requireDemoClub = () => (demoSeed ??= requireEmulators().then(() => seedDemo(backend)));
-
+/** Each suite receives a promise that resolves when the suites listed before it have ended. */
 const SUITES = {
-  lint: () => runProgram('npm', 'run', '--silent', 'lint'),
+  lint: () => runProgram('npm', 'run', 'lint'),
   domain: () => runNodeTests('test/domain'),
-  async rules() {
+  rules: () => requireEmulators().then(() => runNodeTests('test/rules')),
+  functions: () => requireEmulators().then(() => runNodeTests('test/functions')),
+
+  async native() {
     await requireEmulators();
-    await runNodeTests('test/rules');
+    const backend = createTestBackend();
+    await seedDemo(backend);
+    await writeDemoSnapshot(backend);
+    await runProgram('jest', '--maxWorkers=2');
   },
-  async functions() {
-    await requireEmulators();
-    await runNodeTests('test/functions');
-  },
-  async acceptance() {
+
+  async acceptance(earlierSuites) {
     findChromium();
-    await Promise.all([requireEmulators(), exportWebApp()]);
+    await Promise.all([requireEmulators(), exportWebApp(), earlierSuites]);
     await serveWebApp();
     await runProgram('playwright', 'test', 'emptyDatabase');
-    await requireDemoClub();
+    await runWithoutTriggers(() => seedDemo(connectDemoBackend()));
     await runProgram('playwright', 'test', '--grep-invert', 'emptyDatabase');
-  },
-  async native() {
-    await requireDemoClub();
-    await writeDemoSnapshot(backend);
-    await runProgram('jest');
   },
 };
 
@@ -57,11 +56,12 @@ await runLauncher(async () => {
     throw new PrerequisiteError(`Unknown suite "${unknownName}". Expected: ${suiteNames.join(', ')}`);
 
   const isFullRun = requestedNames.length === 0;
-  for (const suiteName of suiteNames.filter((name) => isFullRun || requestedNames.includes(name))) {
-    const startTime = Date.now();
-    await SUITES[suiteName]();
-    console.log(`\nSuite "${suiteName}" passed in ${Math.round((Date.now() - startTime) / 1000)} s.\n`);
-  }
+  const selectedNames = suiteNames.filter((name) => isFullRun || requestedNames.includes(name));
+  console.log(`Running ${selectedNames.join(', ')}. Each prints its results when it ends.`);
+  const suiteRuns = [];
+  for (const name of selectedNames) suiteRuns.push(SUITES[name](Promise.allSettled(suiteRuns)));
+  await Promise.all(suiteRuns);
+
   // Only a full run has sent every query.
   if (isFullRun) await runNodeTests('test/indexes');
 });

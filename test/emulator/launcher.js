@@ -66,10 +66,10 @@ export async function startEmulators({ host = '127.0.0.1' } = {}) {
       cwd: configDirectory,
       all: true,
       buffer: false,
-      // The Functions emulator spawns a process per overlapping trigger, so the limit bounds its memory.
+      // The Functions emulator spawns a process per overlapping call, so the limit bounds its memory.
       env: {
         FUNCTIONS_DISCOVERY_TIMEOUT: '120',
-        FUNCTIONS_EMULATOR_PARALLEL: process.env.FUNCTIONS_EMULATOR_PARALLEL ?? '6',
+        FUNCTIONS_EMULATOR_PARALLEL: '3',
       },
     },
   );

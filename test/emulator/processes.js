@@ -33,7 +33,8 @@ async function shutDown(exitCode) {
   isShuttingDown = true;
   for (const subprocess of runningProcesses) subprocess.kill();
   await Promise.allSettled(runningProcesses);
-  process.exit(exitCode);
+  // Output to a pipe is asynchronous, and exiting would truncate it.
+  process.stdout.write('', () => process.exit(exitCode));
 }
 
 /** Runs `main`. When it ends, fails or is interrupted, stops every subprocess and exits. */

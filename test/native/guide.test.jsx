@@ -12,6 +12,7 @@ import { SITUATION_GROUPS } from '../../utils/guide/situations.js';
 
 // The real icon loads its font asynchronously, after a synchronous test has ended.
 jest.mock('../../components/Icon.jsx', () => ({ Icon: 'Icon' }));
+jest.useFakeTimers();
 
 const MIN_SCREEN_WIDTH = 320;
 
@@ -44,10 +45,10 @@ describe('articles', () => {
     );
   });
 
-  it('shows the meaning of a glossary term without leaving the article', () => {
+  it('shows the meaning of a glossary term without leaving the article', async () => {
     const onOpenArticle = renderArticle('court-and-net');
     fireEvent.press(screen.getByRole('link', { name: 'baseline' }));
-    expect(screen.getByText(getShortAnswer(findArticle('glossary-baseline')))).toBeOnTheScreen();
+    expect(await screen.findByText(getShortAnswer(findArticle('glossary-baseline')))).toBeOnTheScreen();
     expect(onOpenArticle).not.toHaveBeenCalled();
   });
 

@@ -4,9 +4,12 @@ export const PHONE_VIEWPORT = { width: 390, height: 844 };
 
 export const getLaunchOptions = () => ({
   executablePath: findChromium(),
-  // Firestore's client calls a Google address after a transport error, so only loopback names resolve.
   args: [
+    // Emulating a GPU costs a fifth of each page's CPU time.
+    '--disable-gpu',
+    '--disable-software-rasterizer',
     '--disable-background-networking',
+    // Firestore's client calls a Google address after a transport error, so only loopback names resolve.
     '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
   ],
 });
