@@ -9,6 +9,8 @@ import { exportWebApp, serveWebApp } from './support/webApp.js';
 
 // Differs from the ports of `npm run dev`, so that both can run at once.
 process.env.PORT ??= '8181';
+// In a run this short, Java's optimizing compiler costs the Firestore emulator more CPU than it saves.
+process.env.JAVA_TOOL_OPTIONS ??= '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
 
 /** Prints the program's output when it ends, because several suites run at once. */
 async function runProgram(command, ...commandArguments) {

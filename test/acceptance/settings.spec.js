@@ -57,6 +57,8 @@ test('after a deletion, the opponent’s history reads "Former player"', async (
   await openTab(opponentPage, 'Matches');
   await expect(getText(opponentPage, 'Former player').first()).toBeVisible();
   await expect(getText(opponentPage, 'Ben Braun')).toHaveCount(0);
+  await openTab(opponentPage, 'Opponents');
+  await expect(getText(opponentPage, 'Former player', { exact: true })).toBeVisible();
 });
 
 test('the last organizer picks a successor before deleting', async ({ backend, openApp }) => {
