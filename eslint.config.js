@@ -39,7 +39,7 @@ const NON_PORTABLE_METHODS = ['toSorted', 'groupBy'].map((property) => ({
 const VIEW_FILES = ['{app,components,hooks,context,device,constants,utils}/**'];
 
 export default defineConfig([
-  globalIgnores(['.build/', '**/.expo/']),
+  globalIgnores(['**/.build/', '**/.expo/']),
   expoConfig,
   {
     files: ['**/*.{js,jsx,cjs}'],

@@ -35,6 +35,7 @@ for (const userId of new Set(SCREEN_CASES.map((screenCase) => screenCase.userId)
         routes: [{ name: route, params }],
       });
       await expect(getText(page, new RegExp(textPattern)).first(), label).toBeVisible();
+      await expect(page.getByRole('progressbar', { name: 'Loading' }), label).toHaveCount(0);
       await expect.soft(getText(page, RAW_VALUE_PATTERN), label).toHaveCount(0);
       expect.soft(await listSeriousViolations(page), label).toEqual([]);
     }
