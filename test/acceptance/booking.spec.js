@@ -65,8 +65,7 @@ test('acceptance check 5: booking limit', async ({ backend, openApp }) => {
 
 test('a court is booked in three taps from Home', async ({ backend, openApp }) => {
   const club = await createTestClub(backend);
-  const page = await openApp(club.playerIds[0]);
-  await page.clock.setSystemTime(toTimestamp('16:20', DATE));
+  const page = await openApp(club.playerIds[0], '/', { systemTime: toTimestamp('16:20', DATE) });
 
   await openTab(page, 'Book');
   await expect(getButton(page, 'Court 1, 17:00, Free')).toBeInViewport();
@@ -74,6 +73,7 @@ test('a court is booked in three taps from Home', async ({ backend, openApp }) =
   await getButton(page, 'Court 1, 17:00, Free').click();
   await pressInSheet(page, 'Book');
   await expect(getButton(page, 'My bookings, 1 of 2 held')).toBeVisible();
+  expect(await club.listDocuments('bookings')).toMatchObject([{ start: toTimestamp('17:00', DATE) }]);
 });
 
 test('the names and times stay beside their cells in a grid of 40 courts', async ({ backend, openApp }) => {

@@ -15,10 +15,7 @@ async function createClub(backend, arena) {
 test('acceptance check 10: challenge expiry', async ({ backend, openApp }) => {
   const { club, anaId, benId } = await createClub(backend);
   await club.issueChallenge(benId, anaId, { now: Date.now() - RESPONSE_WINDOW_MS - MINUTE_MS });
-  // The clock is installed before the app starts its timers.
-  const page = await openApp(null, 'about:blank');
-  await page.clock.install({ time: Date.now() - 3 * MINUTE_MS });
-  await page.goto(`/Tabs/Play?signInAs=${benId}`);
+  const page = await openApp(benId, '/Tabs/Play', { systemTime: Date.now() - 3 * MINUTE_MS });
   await expect(getText(page, 'Waiting for an answer')).toBeVisible();
 
   await page.clock.fastForward(3 * MINUTE_MS);

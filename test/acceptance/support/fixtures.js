@@ -10,14 +10,15 @@ export const test = baseTest.extend({
   backend: connectDemoBackend(),
 
   /**
-   * `openApp(userId, path?, contextOptions?)` opens the app on a new device, signed in unless `userId` is null.
+   * `openApp(userId, path?, options?)` opens the app on a new device, signed in unless `userId` is null.
+   * `options.systemTime` sets the device's clock, and the other options go to the browser context.
    * The test fails if any of its pages logs an error.
    */
   async openApp({ browser }, provideFixture) {
     const contexts = [];
     const errorMessages = [];
 
-    await provideFixture(async (userId, path = '/', contextOptions = {}) => {
+    await provideFixture(async (userId, path = '/', { systemTime, ...contextOptions } = {}) => {
       const context = await browser.newContext(contextOptions);
       contexts.push(context);
       context.on('weberror', (webError) => errorMessages.push(webError.error().stack));
@@ -25,6 +26,8 @@ export const test = baseTest.extend({
         if (message.type() === 'error' && !NETWORK_ERROR_PATTERN.test(message.text()))
           errorMessages.push(message.text());
       });
+      // A clock that is installed into a running page reports 1970 until its time is set.
+      if (systemTime) await context.clock.install({ time: systemTime });
       const page = await context.newPage();
       const separator = path.includes('?') ? '&' : '?';
       await page.goto(userId ? `${path}${separator}signInAs=${userId}` : path);
