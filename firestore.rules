@@ -52,15 +52,14 @@ service cloud.firestore {
         && !exists(/databases/$(database)/documents/deletedUsers/$(userId));
       allow update: if isUser(userId) && isValidProfile(request.resource.data)
         && request.resource.data.createdAt == resource.data.createdAt;
+
+      match /notifications/{notificationId} {
+        allow read: if isUser(userId);
+      }
     }
 
     match /memberships/{userId} {
       allow get: if isUser(userId);
-      allow read: if isOrganizer(resource.data.arenaId);
-    }
-
-    match /notifications/{notificationId} {
-      allow read: if isUser(resource.data.userId);
     }
 
     match /arenas/{arenaId} {
@@ -68,23 +67,21 @@ service cloud.firestore {
       allow list: if request.auth != null && resource.data.hidden == false;
 
       match /{collectionName}/{documentId} {
-        allow read: if collectionName in [
-          'standings', 'seasons', 'seasonSummaries', 'matches', 'opponentRecords', 'tournaments', 'days', 'blocks'
-        ] && isMember(arenaId);
+        allow read: if collectionName in ['standings', 'seasons', 'matches', 'tournaments', 'days', 'blocks']
+          && isMember(arenaId);
+        allow read: if collectionName in ['joinRequests', 'openChallenges', 'missedChallenges', 'disputedMatches', 'slots']
+          && isOrganizer(arenaId);
       }
 
-      match /bookings/{bookingId} {
-        allow read: if isOrganizer(arenaId) || (isMember(arenaId) && isUser(resource.data.userId));
+      match /players/{userId}/{collectionName}/{documentId} {
+        allow read: if collectionName in ['playerMatches', 'opponentRecords', 'seasonSummaries'] && isMember(arenaId);
+        allow read: if collectionName in ['playerChallenges', 'bookings'] && isMember(arenaId) && isUser(userId);
       }
 
       // A challenge names its players' bookings, which other members must not see.
       match /challenges/{challengeId} {
         allow get: if isMember(arenaId) && resource == null;
-        allow read: if isOrganizer(arenaId) || (isMember(arenaId) && request.auth.uid in resource.data.playerIds);
-      }
-
-      match /missedChallenges/{userId} {
-        allow read: if isOrganizer(arenaId);
+        allow get: if isOrganizer(arenaId) || (isMember(arenaId) && request.auth.uid in resource.data.playerIds);
       }
 
       match /allowances/{userId} {

@@ -1,5 +1,3 @@
-import { MAX_MEMBER_COUNT } from '../functions/domain/limits.js';
-
 const ARENA_RANGE_LIMIT = 100;
 export const JOIN_REQUEST_LIMIT = 100;
 
@@ -15,20 +13,7 @@ export const getArenaRangeSource = ([startHash, endHash]) => ({
 });
 
 export const getJoinRequestsSource = (arenaId) => ({
-  path: ['memberships'],
-  filters: [
-    ['arenaId', '==', arenaId],
-    ['status', '==', 'pending'],
-  ],
+  path: ['arenas', arenaId, 'joinRequests'],
   order: [['requestedAt', 'asc']],
   limit: JOIN_REQUEST_LIMIT,
-});
-
-export const getOrganizersSource = (arenaId) => ({
-  path: ['memberships'],
-  filters: [
-    ['arenaId', '==', arenaId],
-    ['role', '==', 'organizer'],
-  ],
-  limit: MAX_MEMBER_COUNT,
 });

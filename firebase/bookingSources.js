@@ -1,3 +1,6 @@
+import { getSlotId } from '../functions/domain/slots.js';
+import { getPlayerPath } from './accountSources.js';
+
 const HISTORY_PAGE_SIZE = 20;
 
 export const getAllowanceSource = (arenaId, userId) => ({ path: ['arenas', arenaId, 'allowances', userId] });
@@ -13,19 +16,12 @@ export const getDaysSource = (arenaId, dates) => ({
 });
 
 export const getBookingHistorySource = (arenaId, userId) => ({
-  path: ['arenas', arenaId, 'bookings'],
-  filters: [['userId', '==', userId]],
+  path: getPlayerPath(arenaId, userId, 'bookings'),
   order: [['end', 'desc']],
   limit: HISTORY_PAGE_SIZE,
 });
 
 /** Readable by organizers only. */
-export const getSlotBookingSource = (arenaId, { courtId, start }) => ({
-  path: ['arenas', arenaId, 'bookings'],
-  filters: [
-    ['courtId', '==', courtId],
-    ['start', '==', start],
-    ['status', '==', 'active'],
-  ],
-  limit: 1,
+export const getBookedSlotSource = (arenaId, slot) => ({
+  path: ['arenas', arenaId, 'slots', getSlotId(slot)],
 });

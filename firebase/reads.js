@@ -16,6 +16,7 @@ import {
  * A source describes a read as plain JSON, so it also serves as the cache key:
  *   { path: ['arenas', arenaId] } reads a document as `{ id, ...fields }`, or null.
  *   { path: ['arenas'], filters: [[field, operator, value]], order: [[field, direction]], limit } reads an array.
+ * A source that lists copies names the collection of their originals in `originalPath`.
  */
 
 export const isDocumentSource = (source) => source.path.length % 2 === 0;

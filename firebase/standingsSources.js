@@ -1,3 +1,5 @@
+import { getPlayerPath } from './accountSources.js';
+
 const MAX_SEASON_COUNT = 50;
 const MAX_TREND_SEASON_COUNT = 20;
 
@@ -12,8 +14,7 @@ export const getSeasonsSource = (arenaId) => ({
 });
 
 export const getSeasonSummariesSource = (arenaId, userId) => ({
-  path: ['arenas', arenaId, 'seasonSummaries'],
-  filters: [['userId', '==', userId]],
+  path: getPlayerPath(arenaId, userId, 'seasonSummaries'),
   order: [['closedAt', 'desc']],
   limit: MAX_TREND_SEASON_COUNT,
 });

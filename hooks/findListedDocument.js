@@ -1,5 +1,7 @@
 import { isDocumentSource } from '../firebase/reads.js';
 
+const getListedPath = ({ queryKey: [, source] }) => (source?.originalPath ?? source?.path)?.join('/');
+
 /**
  * Returns `{ data, updatedAt }` for the newest copy of the document `source` in any cached list, or undefined.
  * With it, a row opens its detail screen at once, and offline too.
@@ -11,7 +13,7 @@ export function findListedDocument(queryClient, source) {
 
   return queryClient
     .getQueryCache()
-    .findAll({ predicate: ({ queryKey: [, listSource] }) => listSource?.path?.join('/') === collectionPath })
+    .findAll({ predicate: (query) => getListedPath(query) === collectionPath })
     .flatMap(({ state }) => {
       const documents = state.data?.pages?.flat() ?? state.data ?? [];
       return documents

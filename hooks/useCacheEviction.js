@@ -4,8 +4,7 @@ import { useEffect } from 'react';
 /** Returns the id of the arena whose members alone may read `query`, or null for any other query. */
 function getRestrictedArenaId({ queryKey: [, source] }) {
   const [collectionName, documentId, subcollectionName] = source?.path ?? [];
-  if (collectionName === 'arenas' && subcollectionName) return documentId;
-  return source?.filters?.find(([field]) => field === 'arenaId')?.[2] ?? null;
+  return collectionName === 'arenas' && subcollectionName ? documentId : null;
 }
 
 /** Evicts the members-only data of every arena but `arenaId`, which is undefined until the membership loads. */

@@ -1,10 +1,11 @@
 import { connectDemoBackend } from '../dev/demo/backend.js';
 import { seedDemo } from '../dev/demo/seed.js';
+import { connectBackend } from './emulator/backend.js';
 import { runWithoutTriggers, startEmulators } from './emulator/launcher.js';
 import { findChromium, PrerequisiteError } from './emulator/prerequisites.js';
 import { runLauncher, startProcess } from './emulator/processes.js';
+import { createTestProjectId } from './emulator/testProjects.js';
 import { writeDemoSnapshot } from './support/demoSnapshot.js';
-import { createTestBackend } from './support/testBackend.js';
 import { exportWebApp, serveWebApp } from './support/webApp.js';
 
 // Differs from the ports of `npm run dev`, so that both can run at once.
@@ -34,7 +35,7 @@ const SUITES = {
 
   async native() {
     await requireEmulators();
-    const backend = createTestBackend();
+    const backend = connectBackend(createTestProjectId());
     await seedDemo(backend);
     await writeDemoSnapshot(backend);
     await runProgram('jest', '--maxWorkers=2');

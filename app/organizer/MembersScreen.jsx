@@ -14,7 +14,7 @@ import { useMember } from '../../context/AccountContext.js';
 import { findClass, findEntry } from '../../functions/domain/standings.js';
 import { formatCount } from '../../functions/domain/text.js';
 import { formatDateTime } from '../../functions/domain/timeLabels.js';
-import { useJoinRequests, useOrganizerIds, useSortedMembers } from '../../hooks/arenas/useMembers.js';
+import { useJoinRequests, useSortedMembers } from '../../hooks/arenas/useMembers.js';
 import { usePlayerSearch } from '../../hooks/standings/usePlayerSearch.js';
 import { formatAway } from '../../utils/standingsLabels.js';
 import { JoinRequestSheet } from './JoinRequestSheet.jsx';
@@ -61,14 +61,13 @@ function MemberRow({ entry, hasOrganizerRole, onPress }) {
 export function MembersScreen() {
   const { standings, queries: memberQueries } = useMember();
   const requestsQuery = useJoinRequests();
-  const organizersQuery = useOrganizerIds();
-  const queries = [...memberQueries, requestsQuery, organizersQuery];
+  const queries = [...memberQueries, requestsQuery];
   const [searchText, setSearchText] = useState('');
   const [selectedRequest, setSelectedRequest] = useState(null);
   const [selectedUserId, setSelectedUserId] = useState(null);
   const members = usePlayerSearch(useSortedMembers(), searchText);
   const selectedEntry = findEntry(standings, selectedUserId);
-  const hasOrganizerRole = (userId) => Boolean(organizersQuery.data?.includes(userId));
+  const hasOrganizerRole = (userId) => standings.organizerIds.includes(userId);
 
   return (
     <Page

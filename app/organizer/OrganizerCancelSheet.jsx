@@ -23,7 +23,9 @@ export function OrganizerCancelSheet({ booking, onClose }) {
     <CancelBookingSheet
       booking={booking}
       command={cancelBooking}
-      onConfirm={handleSubmit(({ reason }) => cancelBooking.mutate({ bookingId: booking.id, reason }))}
+      onConfirm={handleSubmit(({ reason }) =>
+        cancelBooking.mutate({ bookingId: booking.id, userId: booking.userId, reason }),
+      )}
       onClose={onClose}
     >
       <FormField

@@ -3,12 +3,11 @@ import { subscribeToUserId } from '../../firebase/session.js';
 
 function subscribeToNotifications({ db }, { userId, startTime }, onMessage) {
   return onSnapshot(
-    query(collection(db, 'notifications'), where('userId', '==', userId)),
+    query(collection(db, 'users', userId, 'notifications'), where('createdAt', '>=', startTime)),
     (snapshot) => {
       for (const change of snapshot.docChanges()) {
-        const { arenaId, type, params, createdAt } = change.doc.data();
-        // Filtered here, because a range filter would need an index that production does not use.
-        if (change.type === 'added' && createdAt >= startTime) onMessage({ userId, arenaId, type, params });
+        const { arenaId, type, params } = change.doc.data();
+        if (change.type === 'added') onMessage({ userId, arenaId, type, params });
       }
     },
     (error) => console.warn('The notifications listener stopped', error),

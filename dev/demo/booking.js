@@ -88,7 +88,7 @@ export async function seedBookings(backend, club) {
   await runCommand(
     organizerId,
     'booking.cancelAsOrganizer',
-    { bookingId, reason: 'The court is waterlogged' },
+    { bookingId, userId: 'maya', reason: 'The court is waterlogged' },
     start - 1,
   );
   await bookSlot('maya', getSlot(-3, '09:00', 1));

@@ -1,3 +1,4 @@
+import { deleteQueryResults } from '../../functions/handlers/accounts/deleteQueryResults.js';
 import { seedClub } from './arenas.js';
 import { seedBookings } from './booking.js';
 import { seedSeasons } from './matches.js';
@@ -9,5 +10,5 @@ export async function seedDemo(backend) {
   await seedSeasons(backend, club);
   await seedBookings(backend, club);
   await seedTournaments(backend, club);
-  await backend.db.recursiveDelete(backend.db.collection('notifications'));
+  await deleteQueryResults(backend.db.collectionGroup('notifications'));
 }

@@ -28,8 +28,6 @@ export const disputeSchema = z.object({ reason: reasonSchema });
 /** Returns a key that is the same for both orders of the two `playerIds`. */
 export const getPairKey = (playerIds) => [...playerIds].sort().join(':');
 
-export const getOpponentRecordId = (userId, opponentId) => `${userId}:${opponentId}`;
-
 /** Returns the other player of a match or a challenge. */
 export const getOpponentId = ({ playerIds }, userId) => playerIds.find((playerId) => playerId !== userId);
 
@@ -52,6 +50,7 @@ function createMatch(fields) {
     pairKey: getPairKey(playerIds),
     status: 'scheduled',
     seasonId: null,
+    ladderClassId: null,
     winnerId: null,
     sets: [],
     walkover: false,
@@ -113,7 +112,7 @@ export function getReviewRefusalReason(match, userId, now) {
 }
 
 /** Returns why the organizer `userId` cannot confirm, correct or void `match`, or null if they can. */
-export function getRulingRefusalReason(match, { userId, organizerIds, season }) {
+export function getRulingRefusalReason(match, userId, { organizerIds, season }) {
   if (!RESULT_STATUSES.includes(match.status)) return 'no-result';
   if (season.status !== 'active' || season.id !== match.seasonId) return 'season-closed';
   const hasUninvolvedOrganizer = organizerIds.some((organizerId) => !match.playerIds.includes(organizerId));

@@ -8,5 +8,5 @@ export const getJoinRefusalReason = (membership) => JOIN_REFUSAL_REASONS[members
 export const isArenaFull = (arena) => arena.memberCount >= MAX_MEMBER_COUNT;
 
 /** Whether `userId` is the only organizer of an arena that has other members. */
-export const isSuccessorRequired = (arena, organizerIds, userId) =>
-  arena.memberCount > 1 && organizerIds.length === 1 && organizerIds[0] === userId;
+export const isSuccessorRequired = ({ entries, organizerIds }, userId) =>
+  entries.length > 1 && organizerIds.length === 1 && organizerIds[0] === userId;

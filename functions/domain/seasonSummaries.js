@@ -1,7 +1,5 @@
 import { findClass } from './standings.js';
 
-export const getSeasonSummaryId = (seasonId, userId) => `${seasonId}_${userId}`;
-
 /** Returns one SeasonSummary for each entry of a closed season's `standings`. */
 export const createSeasonSummaries = (standings, closedAt) =>
   standings.entries.map((entry) => ({

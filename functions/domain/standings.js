@@ -51,15 +51,23 @@ export function encodeStandings({ entries, ...fields }) {
   };
 }
 
-export function decodeStandings({ season, classes, allowMatchTiebreak, sequence, entriesJson }) {
+export function decodeStandings({
+  season,
+  classes,
+  organizerIds,
+  allowMatchTiebreak,
+  sequence,
+  entriesJson,
+}) {
   const classIds = listClassIds(classes);
   const entries = JSON.parse(entriesJson).map((tuple, index) => decodeEntry(tuple, classIds, index + 1));
-  return { season, classes, allowMatchTiebreak, sequence, entries };
+  return { season, classes, organizerIds, allowMatchTiebreak, sequence, entries };
 }
 
 export const createStandings = (season, classes) => ({
   season,
   classes,
+  organizerIds: [],
   allowMatchTiebreak: false,
   sequence: 0,
   entries: [],

@@ -1,25 +1,14 @@
 import { useMemo } from 'react';
 import { useAccount, useMember } from '../../context/AccountContext.js';
-import {
-  getJoinRequestsSource,
-  getOrganizersSource,
-  JOIN_REQUEST_LIMIT,
-} from '../../firebase/arenaSources.js';
+import { getJoinRequestsSource, JOIN_REQUEST_LIMIT } from '../../firebase/arenaSources.js';
 import { toSearchKey } from '../../functions/domain/text.js';
 import { useLiveQuery } from '../useLiveQuery.js';
 
-/** The oldest pending memberships. `data` is null unless the user is an organizer. */
+/** The oldest requests to join. `data` is null unless the user is an organizer. */
 export function useJoinRequests() {
   const { arenaId, isOrganizer } = useAccount();
   const query = useLiveQuery(isOrganizer ? getJoinRequestsSource(arenaId) : null);
   return { ...query, isTruncated: query.data?.length === JOIN_REQUEST_LIMIT };
-}
-
-/** `data` is null unless the user is an organizer. */
-export function useOrganizerIds() {
-  const { arenaId, isOrganizer } = useAccount();
-  const query = useLiveQuery(isOrganizer ? getOrganizersSource(arenaId) : null);
-  return { ...query, data: query.data && query.data.map(({ userId }) => userId) };
 }
 
 // Precomputed keys, because localeCompare is slow on Hermes.

@@ -1,23 +1,21 @@
 import { useMemo, useState } from 'react';
 import { useAccount, useMember } from '../../context/AccountContext.js';
 import { isSuccessorRequired } from '../../functions/domain/memberships.js';
-import { useOrganizerIds, useSortedMembers } from './useMembers.js';
+import { useSortedMembers } from './useMembers.js';
 
 /**
  * Holds the last organizer's choice of successor, for a user with or without an arena.
  * `successorId` is null unless a successor is required and chosen. `isComplete` enables the command.
  */
 export function useSuccession() {
-  const { userId, memberQueries } = useAccount();
-  const arena = useMember()?.arena;
-  const organizersQuery = useOrganizerIds();
+  const { userId, memberQueries: queries } = useAccount();
+  const standings = useMember()?.standings;
   const members = useSortedMembers();
   const [selectedId, setSelectedId] = useState(null);
 
-  const isRequired = Boolean(arena) && isSuccessorRequired(arena, organizersQuery.data ?? [], userId);
+  const isRequired = Boolean(standings) && isSuccessorRequired(standings, userId);
   const candidates = useMemo(() => members.filter((entry) => entry.userId !== userId), [members, userId]);
   const hasSuccessor = isRequired && candidates.some((entry) => entry.userId === selectedId);
-  const queries = [...memberQueries, organizersQuery];
 
   return {
     queries,

@@ -2,8 +2,8 @@ import { useEffect } from 'react';
 import { useMember } from '../../context/AccountContext.js';
 import {
   getAllowanceSource,
+  getBookedSlotSource,
   getBookingHistorySource,
-  getSlotBookingSource,
 } from '../../firebase/bookingSources.js';
 import { listHeldBookings, listUpcomingBookings, listWatches } from '../../functions/domain/allowance.js';
 import { useLiveQuery } from '../useLiveQuery.js';
@@ -45,6 +45,6 @@ export function useBookingHistory() {
 /** `data` is the active booking of `slot` for an organizer, and null for anyone else. */
 export function useSlotBooking(slot) {
   const { arenaId, isOrganizer } = useMember();
-  const query = useLiveQuery(isOrganizer ? getSlotBookingSource(arenaId, slot) : null);
-  return { ...query, data: query.data && (query.data[0] ?? null) };
+  const query = useLiveQuery(isOrganizer ? getBookedSlotSource(arenaId, slot) : null);
+  return { ...query, data: query.data && { ...slot, id: query.data.bookingId, userId: query.data.userId } };
 }

@@ -47,7 +47,7 @@ test('acceptance check 11: season trend', async ({ backend, openApp }) => {
   await club.runCommand(organizerId, 'standings.startSeason', secondSeason, setDay(5));
   await club.winChallenge(opponentId, userId, setDay(6));
   await club.runCommand(organizerId, 'standings.closeSeason', secondSeason, setDay(10));
-  const readSummary = ({ seasonId }) => club.readDocument('seasonSummaries', `${seasonId}_${userId}`);
+  const readSummary = ({ seasonId }) => club.readDocument(`players/${userId}/seasonSummaries`, seasonId);
   expect(await readSummary(firstSeason)).toMatchObject({ finalOverallPos: 1, wins: 1, losses: 0 });
   expect(await readSummary(secondSeason)).toMatchObject({ finalOverallPos: 2, wins: 0, losses: 1 });
 

@@ -7,16 +7,8 @@ import { listTestProjectIds } from '../emulator/testProjects.js';
 
 // The emulator reports these too, but Firestore serves equality filters by merging single-field indexes.
 const EQUALITY_ONLY_QUERIES = [
-  'COLLECTION bookings: courtId, start, status',
-  'COLLECTION challenges: playerIds CONTAINS, status',
-  'COLLECTION ladderEvents: classId, seasonId',
-  'COLLECTION matches: playerIds CONTAINS, status',
   'COLLECTION matches: seasonId, status',
   'COLLECTION matches: status, type',
-  'COLLECTION memberships: arenaId, role',
-  'COLLECTION memberships: arenaId, role, status',
-  'COLLECTION memberships: arenaId, status',
-  'COLLECTION notifications: arenaId, type',
   'COLLECTION tournaments: classId, status',
 ];
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, describe, test } from 'node:test';
-import { ARENA_ID, COLLECTION_ROWS, MEMBERSHIPS, SIGNED_IN_CALLERS } from './collectionTable.js';
+import { COLLECTION_ROWS, MEMBERSHIPS, SIGNED_IN_CALLERS } from './collectionTable.js';
 import { createRulesEnvironment } from './rulesEnvironment.js';
 
 const environment = await createRulesEnvironment('demo-rules-collections');
@@ -44,31 +44,12 @@ for (const { path, data = {}, readers, listers = readers } of COLLECTION_ROWS) {
   });
 }
 
-const FILTERED_QUERIES = [
-  { path: 'arenas', filter: ['hidden', '==', false], readers: SIGNED_IN_CALLERS },
-  { path: 'memberships', filter: ['arenaId', '==', ARENA_ID], readers: ['organizer'] },
-  { path: 'notifications', filter: ['userId', '==', 'owner'], readers: ['owner'] },
-  { path: `arenas/${ARENA_ID}/bookings`, filter: ['userId', '==', 'owner'], readers: ['owner', 'organizer'] },
-  {
-    path: `arenas/${ARENA_ID}/challenges`,
-    filter: ['playerIds', 'array-contains', 'owner'],
-    readers: ['owner', 'organizer'],
-  },
-];
-
-for (const { path, filter, readers } of FILTERED_QUERIES) {
-  test(`${path} where ${filter.join(' ')} is listed by: ${readers.join(', ')}`, async () => {
-    assert.deepEqual(
-      await listAllowedCallers((db) =>
-        db
-          .collection(path)
-          .where(...filter)
-          .get(),
-      ),
-      readers,
-    );
-  });
-}
+test('every signed-in user lists the arenas that are not hidden', async () => {
+  assert.deepEqual(
+    await listAllowedCallers((db) => db.collection('arenas').where('hidden', '==', false).get()),
+    SIGNED_IN_CALLERS,
+  );
+});
 
 test('no client lists bookings across arenas', async () => {
   assert.deepEqual(

@@ -1,7 +1,6 @@
 const findChallengeParams = (status) => async (backend) => {
   const challenges = await backend.db
-    .collection('arenas/riverside/challenges')
-    .where('playerIds', 'array-contains', 'maya')
+    .collection('arenas/riverside/players/maya/playerChallenges')
     .where('status', '==', status)
     .limit(1)
     .get();

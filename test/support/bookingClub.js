@@ -37,19 +37,10 @@ export async function createBookingClub(backend, { playerCount = 2, arena } = {}
     return block.blockId;
   }
 
-  async function listNotifications(type) {
-    const query = backend.db
-      .collection('notifications')
-      .where('arenaId', '==', club.arenaId)
-      .where('type', '==', type);
-    return (await query.select('userId', 'params').get()).docs.map((snapshot) => snapshot.data());
-  }
-
   return {
     ...club,
     runAsOrganizer,
     createBlock,
-    listNotifications,
     bookSlot: createSlotCommand('createBooking'),
     watchSlot: createSlotCommand('booking.watch'),
     unwatchSlot: createSlotCommand('booking.unwatch'),

@@ -1,3 +1,5 @@
+import { toDocument } from '../../functions/handlers/core/documents.js';
+
 async function callFirestoreApi({ projectId }, methodName, body) {
   const response = await fetch(
     `http://${process.env.FIRESTORE_EMULATOR_HOST}/v1/projects/${projectId}/databases/(default)/documents:${methodName}`,
@@ -15,6 +17,13 @@ export async function dumpDatabase(backend) {
   return results.flatMap(({ document }) =>
     document ? { name: document.name, fields: document.fields } : [],
   );
+}
+
+/** Returns every document of the backend's project as `{ [path]: { id, ...fields } }`. */
+export async function readAllDocuments(backend) {
+  const refs = (await dumpDatabase(backend)).map(({ name }) => backend.db.doc(name.split('/documents/')[1]));
+  const snapshots = refs.length ? await backend.db.getAll(...refs) : [];
+  return Object.fromEntries(snapshots.map((snapshot) => [snapshot.ref.path, toDocument(snapshot)]));
 }
 
 /** Makes the project hold exactly `documents`, which came from `dumpDatabase`. */

@@ -59,15 +59,8 @@ export function withMatchCommands(club) {
 
 export async function createLadderClub(backend, playerCount) {
   const club = withMatchCommands(await createTestClub(backend, { playerCount }));
-
-  async function listRecipientIds(type) {
-    const query = backend.db
-      .collection('notifications')
-      .where('arenaId', '==', club.arenaId)
-      .where('type', '==', type);
-    return (await query.get()).docs.map((snapshot) => snapshot.get('userId')).sort();
-  }
-
+  const listRecipientIds = async (type) =>
+    (await club.listNotifications(type)).map(({ userId }) => userId).sort();
   return { ...club, listRecipientIds };
 }
 

@@ -1,9 +1,14 @@
 import assert from 'node:assert/strict';
+import { after } from 'node:test';
 import { REFUSAL_MESSAGES } from '../../functions/domain/refusals/index.js';
 import { connectBackend } from '../emulator/backend.js';
 import { createTestProjectId } from '../emulator/testProjects.js';
+import { assertCopiesConsistent } from './copyConsistency.js';
 
-/** Returns a backend on a new, empty project, where no trigger fires. `sentMail` collects its mail. */
+/**
+ * Returns a backend on a new, empty project, where no trigger fires. `sentMail` collects its mail.
+ * After its tests, every copied document is compared with its original.
+ */
 export function createTestBackend() {
   const sentMail = [];
   const mailer = {
@@ -11,7 +16,9 @@ export function createTestBackend() {
       sentMail.push({ to, subject, body });
     },
   };
-  return { ...connectBackend(createTestProjectId(), mailer), sentMail };
+  const backend = { ...connectBackend(createTestProjectId(), mailer), sentMail };
+  after(() => assertCopiesConsistent(backend));
+  return backend;
 }
 
 /** Asserts that `promise` rejects with a Refusal of `expectedReason`, and returns its `details`. */

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { addMembers, createUser } from '../../dev/demo/members.js';
 import { CURRENT_STANDINGS_ID, decodeStandings } from '../../functions/domain/standings.js';
-import { toDocument } from '../../functions/handlers/core/documents.js';
+import { getArenaId, toDocument } from '../../functions/handlers/core/documents.js';
 
 /** A valid input of 'arenas.create', without its `arenaId`. */
 export const TEST_ARENA = {
@@ -32,6 +32,21 @@ export async function createTestClub(backend, { playerCount = 2, playerNames, ar
   const readDocument = async (collectionName, id) =>
     toDocument(await arenaRef.collection(collectionName).doc(id).get());
 
+  /** Returns the arena's documents in every collection named `collectionName`, at any depth. */
+  async function listDocuments(collectionName) {
+    const { docs } = await backend.db.collectionGroup(collectionName).get();
+    return docs.filter(({ ref }) => getArenaId(ref) === arenaId).map(toDocument);
+  }
+
+  // Filtered here, because a filtered query would need an index that the app does not use.
+  async function listNotifications(type) {
+    const { docs } = await backend.db.collectionGroup('notifications').get();
+    return docs
+      .map(toDocument)
+      .filter((notification) => notification.arenaId === arenaId && notification.type === type)
+      .map(({ userId, params }) => ({ userId, params }));
+  }
+
   const displayNames =
     playerNames ?? Array.from({ length: playerCount }, (_, index) => `Player ${index + 1}`);
   const [organizerId, ...playerIds] = await Promise.all(
@@ -52,8 +67,8 @@ export async function createTestClub(backend, { playerCount = 2, playerNames, ar
     readArena,
     readMembership,
     readDocument,
-    listDocuments: async (collectionName) =>
-      (await arenaRef.collection(collectionName).get()).docs.map(toDocument),
+    listNotifications,
+    listDocuments,
     readStandings: async () => decodeStandings(await readDocument('standings', CURRENT_STANDINGS_ID)),
   };
 }

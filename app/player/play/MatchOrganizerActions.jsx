@@ -29,7 +29,7 @@ export function MatchOrganizerActions({ match }) {
   const isDisputed = match.status === 'disputed';
 
   if (reason && isDisputed) return <Notice message={describeRefusal({ reason })} />;
-  if (reason !== null) return null;
+  if (reason) return null;
   return (
     <Section title={isDisputed ? 'Settle this dispute' : 'As organizer'}>
       <CommandFeedback commands={[confirmCommand]} />

@@ -6,6 +6,7 @@ import {
   requireClass,
   requireEntry,
   updateEntry,
+  updateStandings,
 } from './draft.js';
 
 const NO_CLASS_FIELDS = { classId: null, ladderIndex: null, classPos: null, classMove: 0 };
@@ -39,8 +40,13 @@ export function addPlayer(draft, { userId, displayName, classId }) {
   setPlayerClass(draft, userId, classId);
 }
 
+export function addOrganizer(draft, userId) {
+  updateStandings(draft, { organizerIds: [...draft.standings.organizerIds, userId] });
+}
+
 export function removePlayer(draft, userId) {
   setPlayerClass(draft, userId, null);
+  updateStandings(draft, { organizerIds: draft.standings.organizerIds.filter((id) => id !== userId) });
   const remainingEntries = draft.standings.entries.filter((entry) => entry.userId !== userId);
   rankEntries(draft, remainingEntries);
 }

@@ -11,7 +11,7 @@ const NO_LADDER_MOVE = { fromClassPos: null, toClassPos: null };
 export const getResultEventId = (matchId) => `result_${matchId}`;
 
 /** Returns the class whose ladder `result` can change: null unless it is a challenge within one class. */
-function findResultClassId(standings, { type, winnerId, loserId }) {
+export function findResultClassId(standings, { type, winnerId, loserId }) {
   if (type !== 'challenge') return null;
   const classId = findEntry(standings, winnerId)?.classId ?? null;
   return classId === findEntry(standings, loserId)?.classId ? classId : null;
@@ -71,7 +71,7 @@ function listChangedEffects(events, previousReplay, replay) {
 
 /**
  * Replaces the result of `event` with `result` (null leaves it out) at the same sequence number.
- * `classEvents` are this season's events of `event.classId`, or [] if that is null.
+ * `classEvents` are this season's events of `event.classId`, and are unused if that is null.
  * Returns the `effects` of `result`, and `changedMatches`: the other matches whose ladder moves now differ.
  */
 export function replaceResult(draft, { event, classEvents, result }) {

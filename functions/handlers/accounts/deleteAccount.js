@@ -6,6 +6,7 @@ import { deleteUserBookings } from '../booking/memberBookings.js';
 import { getMembershipRef, getUserRef } from '../core/documents.js';
 import { runTransaction } from '../core/transaction.js';
 import { eraseDisputeReasons } from '../matches/eraseDisputeReasons.js';
+import { getNotificationCollection } from '../notifications/enqueueNotification.js';
 import { ignoreMissingUser } from './authUsers.js';
 import { deleteQueryResults } from './deleteQueryResults.js';
 import { getEmailCodeRef } from './emailCodes.js';
@@ -39,7 +40,7 @@ async function deleteSignIn(context, userId) {
 async function finishDeletion(context, userId) {
   await deleteUserBookings(context, userId);
   await eraseDisputeReasons(context, userId);
-  await deleteQueryResults(context.db.collection('notifications').where('userId', '==', userId));
+  await deleteQueryResults(getNotificationCollection(context, userId));
   // Last, so that the user can still authenticate a retry after an earlier step fails.
   await deleteSignIn(context, userId);
   await getTombstones(context)

@@ -1,4 +1,5 @@
 import { renamePlayer } from '../../domain/standingsDraft/players.js';
+import { getJoinRequestCollection } from '../arenas/memberships.js';
 import { getMembershipRef, getUserRef } from '../core/documents.js';
 import { runTransaction } from '../core/transaction.js';
 import { loadStandingsDraft, saveStandingsDraft } from '../standings/store.js';
@@ -11,14 +12,20 @@ async function copyCurrentName(context, userId) {
     membershipRef,
   ]);
   if (!profile || !membership || membership.status === 'removed') return;
-  if (membership.displayName === profile.displayName) return;
+  const { displayName } = profile;
+  if (membership.displayName === displayName) return;
 
-  context.transaction.update(membershipRef, { displayName: profile.displayName });
-  if (membership.status !== 'active') return;
+  context.transaction.update(membershipRef, { displayName });
+  if (membership.status === 'pending') {
+    context.transaction.update(getJoinRequestCollection(context, membership.arenaId).doc(userId), {
+      displayName,
+    });
+    return;
+  }
 
   const arenaContext = { ...context, arena: { id: membership.arenaId } };
   const draft = await loadStandingsDraft(arenaContext);
-  renamePlayer(draft, userId, profile.displayName);
+  renamePlayer(draft, userId, displayName);
   saveStandingsDraft(arenaContext, draft);
 }
 

@@ -8,37 +8,38 @@ import { getArenaRef } from '../core/documents.js';
 import { cancelProposedFriendlies } from '../matches/matchDocuments.js';
 import { changeStandings } from '../standings/store.js';
 import { withdrawFromTournaments } from '../tournaments/withdrawFromTournaments.js';
-import { createMembershipsQuery, grantOrganizerRole, listOrganizerIds, markRemoved } from './memberships.js';
+import { endJoinRequest, getJoinRequestCollection, grantOrganizerRole, markRemoved } from './memberships.js';
 
-async function appointSuccessor(context, userId, successorId) {
-  if (!isSuccessorRequired(context.arena, await listOrganizerIds(context), userId)) return;
+async function appointSuccessor(context, draft, userId, successorId) {
+  if (!isSuccessorRequired(draft.standings, userId)) return;
   if (!successorId || successorId === userId) throw new Refusal('successor-required');
-  await grantOrganizerRole(context, successorId);
+  await grantOrganizerRole(context, draft, successorId);
 }
 
-async function cancelCommitments(context, userId) {
-  cancelChallenges(context, await listOpenChallenges(context, { userId }), 'left');
+async function cancelCommitments(context, draft, userId) {
+  const [challenges] = await Promise.all([
+    listOpenChallenges(context, { userId }),
+    cancelProposedFriendlies(context, userId),
+    cancelMemberBookings(context, userId),
+    withdrawFromTournaments(context, draft, userId),
+  ]);
+  cancelChallenges(context, challenges, 'left');
   resetMissedChallenges(context, userId);
-  await cancelProposedFriendlies(context, userId);
-  await cancelMemberBookings(context, userId);
 }
-
-const removeFromStandings = (context, userId) =>
-  changeStandings(context, async (draft) => {
-    // A walkover needs the leaver's entry, so the tournaments come first.
-    await withdrawFromTournaments(context, draft, userId);
-    removePlayer(draft, userId);
-  });
 
 async function closePendingRequests(context) {
-  const requests = await context.transaction.runQuery(createMembershipsQuery(context, 'pending'));
-  for (const { userId } of requests) markRemoved(context, userId, 'arena-closed');
+  const arenaId = context.arena.id;
+  const requests = await context.transaction.runQuery(getJoinRequestCollection(context, arenaId));
+  for (const { userId } of requests) endJoinRequest(context, { arenaId, userId }, 'arena-closed');
 }
 
-async function removeActiveMember(context, { userId, role }, successorId) {
-  if (role === 'organizer') await appointSuccessor(context, userId, successorId);
-  await cancelCommitments(context, userId);
-  await removeFromStandings(context, userId);
+async function removeActiveMember(context, userId, successorId) {
+  await changeStandings(context, async (draft) => {
+    await appointSuccessor(context, draft, userId, successorId);
+    // A walkover needs the leaver's entry, so the entry is removed last.
+    await cancelCommitments(context, draft, userId);
+    removePlayer(draft, userId);
+  });
 
   const memberCount = context.arena.memberCount - 1;
   const hidden = memberCount === 0;
@@ -51,10 +52,10 @@ async function removeActiveMember(context, { userId, role }, successorId) {
  * account deletion. Refuses with 'successor-required' if the last organizer names no `successorId`.
  */
 export async function endMembership(context, membership, { successorId, endReason = 'left' } = {}) {
-  if (membership.status === 'removed') return;
-  if (membership.status === 'active') {
-    const arena = await context.transaction.getDocument(getArenaRef(context, membership.arenaId));
-    await removeActiveMember({ ...context, arena }, membership, successorId);
-  }
-  markRemoved(context, membership.userId, endReason);
+  const { status, arenaId, userId } = membership;
+  if (status === 'pending') endJoinRequest(context, membership, endReason);
+  if (status !== 'active') return;
+  const arena = await context.transaction.getDocument(getArenaRef(context, arenaId));
+  await removeActiveMember({ ...context, arena }, userId, successorId);
+  markRemoved(context, userId, endReason);
 }

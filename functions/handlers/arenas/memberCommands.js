@@ -1,13 +1,15 @@
 import { z } from 'zod';
 import { idSchema } from '../../domain/fields.js';
 import { Refusal } from '../../domain/refusal.js';
+import { changeStandings } from '../standings/store.js';
 import { endMembership } from './endMembership.js';
 import { findMembership, grantOrganizerRole } from './memberships.js';
 
 export const makeOrganizer = {
   access: 'organizer',
   input: z.object({ userId: idSchema }),
-  run: (context, { userId }) => grantOrganizerRole(context, userId),
+  run: (context, { userId }) =>
+    changeStandings(context, (draft) => grantOrganizerRole(context, draft, userId)),
 };
 
 export const removeMember = {

@@ -1,5 +1,6 @@
 import { Refusal } from '../../domain/refusal.js';
-import { getMembershipRef } from '../core/documents.js';
+import { addOrganizer } from '../../domain/standingsDraft/players.js';
+import { getArenaRef, getMembershipRef } from '../core/documents.js';
 
 /** Returns the caller's pending membership of `arenaId`, as a document to write. */
 export const createMembership = ({ userId, profile, now }, arenaId) => ({
@@ -20,19 +21,16 @@ export async function findMembership(context, userId) {
   return membership?.arenaId === context.arena.id ? membership : null;
 }
 
-export const createMembershipsQuery = ({ db, arena }, status) =>
-  db.collection('memberships').where('arenaId', '==', arena.id).where('status', '==', status);
+/** Lists the pending memberships of `arenaId` for its organizers, by user id. */
+export const getJoinRequestCollection = (context, arenaId) =>
+  getArenaRef(context, arenaId).collection('joinRequests');
 
-export async function listOrganizerIds(context) {
-  const query = createMembershipsQuery(context, 'active').where('role', '==', 'organizer');
-  return (await context.transaction.runQuery(query)).map(({ userId }) => userId);
-}
-
-export async function grantOrganizerRole(context, userId) {
+export async function grantOrganizerRole(context, draft, userId) {
   const membership = await findMembership(context, userId);
   if (membership?.status !== 'active') throw new Refusal('member-missing');
   if (membership.role === 'organizer') return;
   context.transaction.update(getMembershipRef(context, userId), { role: 'organizer' });
+  addOrganizer(draft, userId);
 }
 
 /** The document is kept, so that a repeated command is recognized and the user can be told `endReason`. */
@@ -43,4 +41,9 @@ export function markRemoved(context, userId, endReason) {
     classId: null,
     endReason,
   });
+}
+
+export function endJoinRequest(context, { arenaId, userId }, endReason) {
+  context.transaction.delete(getJoinRequestCollection(context, arenaId).doc(userId));
+  markRemoved(context, userId, endReason);
 }

@@ -5,19 +5,19 @@ import { Refusal } from '../../domain/refusal.js';
 import { addPlayer } from '../../domain/standingsDraft/players.js';
 import { getArenaRef, getMembershipRef } from '../core/documents.js';
 import { changeStandings } from '../standings/store.js';
-import { createMembership, findMembership, markRemoved } from './memberships.js';
+import { createMembership, endJoinRequest, findMembership, getJoinRequestCollection } from './memberships.js';
 
 function closeRequest(context, membership, endReason) {
   if (!membership) throw new Refusal('request-closed');
   if (membership.status === 'active') throw new Refusal('request-approved');
-  if (membership.status === 'pending') markRemoved(context, membership.userId, endReason);
+  if (membership.status === 'pending') endJoinRequest(context, membership, endReason);
 }
 
 export const requestToJoin = {
   access: 'profile',
   input: z.object({ arenaId: idSchema }),
   async run(context, { arenaId }) {
-    const { membership, transaction, userId } = context;
+    const { membership, profile, transaction, userId, now } = context;
     if (membership?.arenaId === arenaId && membership.status !== 'removed') return;
     const refusalReason = getJoinRefusalReason(membership);
     if (refusalReason) throw new Refusal(refusalReason);
@@ -26,6 +26,11 @@ export const requestToJoin = {
     if (!arena || arena.hidden) throw new Refusal('not-found');
     if (isArenaFull(arena)) throw new Refusal('arena-full');
     transaction.set(getMembershipRef(context, userId), createMembership(context, arenaId));
+    transaction.set(getJoinRequestCollection(context, arenaId).doc(userId), {
+      userId,
+      displayName: profile.displayName,
+      requestedAt: now,
+    });
   },
 };
 
@@ -54,6 +59,7 @@ export const approveMember = {
     const player = { userId, displayName: request.displayName, classId };
     await changeStandings(context, (draft) => addPlayer(draft, player));
     transaction.update(getMembershipRef(context, userId), { status: 'active', classId, joinedAt: now });
+    transaction.delete(getJoinRequestCollection(context, arena.id).doc(userId));
     transaction.update(getArenaRef(context, arena.id), { memberCount: arena.memberCount + 1 });
   },
 };

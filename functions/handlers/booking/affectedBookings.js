@@ -15,7 +15,9 @@ export const confirmedBookingIdsSchema = z.array(idSchema).max(MAX_AFFECTED_COUN
 export async function readBookingsOfSlots(context, bookedSlots) {
   const { transaction } = context;
   const slots = await transaction.getDocuments(bookedSlots.map((slot) => getSlotRef(context, slot)));
-  return transaction.getDocuments(slots.map(({ bookingId }) => getBookingRef(context, bookingId)));
+  return transaction.getDocuments(
+    slots.map(({ bookingId, userId }) => getBookingRef(context, { id: bookingId, userId })),
+  );
 }
 
 /**

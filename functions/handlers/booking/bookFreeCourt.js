@@ -7,17 +7,18 @@ import { requireBookableSlot } from './requireBookableSlot.js';
 import { writeBooking } from './writeBooking.js';
 
 /**
- * Books the first free court at `start` for the first of `ownerIds` who is under the limit, and links it to
- * `challengeId`. The calling command must not set `conflictReason`: if another booking takes the court
+ * Books the first free court at `start` for the first player of `challenge` who is under the limit, and
+ * links the two. The calling command must not set `conflictReason`: if another booking takes the court
  * first, the transaction reruns and picks the next one.
  */
-export async function bookFreeCourt(context, { start, ownerIds, challengeId }) {
+export async function bookFreeCourt(context, challenge, start) {
   const { arena, now } = context;
+  const { playerIds } = challenge;
   const { date } = requireBookableSlot(context, start);
   const [[blocksDocument, ...allowances], daySnapshot] = await Promise.all([
     context.transaction.getDocuments([
       getBlocksRef(context),
-      ...ownerIds.map((ownerId) => getAllowanceRef(context, ownerId)),
+      ...playerIds.map((userId) => getAllowanceRef(context, userId)),
     ]),
     // Outside the transaction, because a lock would stall every other booking of the day.
     getDayRef(context, date).get(),
@@ -31,8 +32,8 @@ export async function bookFreeCourt(context, { start, ownerIds, challengeId }) {
 
   return writeBooking(context, {
     slot: { ...cell, date },
-    userId: ownerIds[ownerIndex],
+    userId: playerIds[ownerIndex],
     allowance: allowances[ownerIndex],
-    challengeId,
+    challenge,
   });
 }

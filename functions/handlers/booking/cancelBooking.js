@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { idSchema, reasonSchema } from '../../domain/fields.js';
 import { Refusal } from '../../domain/refusal.js';
 import { hasStarted } from '../../domain/slots.js';
-import { requireArenaDocument } from '../core/documents.js';
+import { requireDocument } from '../core/documents.js';
+import { getBookingRef } from './documents.js';
 import { releaseBookings } from './releaseBookings.js';
 
 async function cancelIfActive(context, booking, cancelReason) {
@@ -14,17 +15,15 @@ async function cancelIfActive(context, booking, cancelReason) {
 export const cancelOwnBooking = {
   access: 'member',
   input: z.object({ bookingId: idSchema }),
-  async run(context, { bookingId }) {
-    const booking = await requireArenaDocument(context, 'bookings', bookingId);
-    if (booking.userId !== context.userId) throw new Refusal('not-found');
-    await cancelIfActive(context, booking, null);
-  },
+  preload: (context, { bookingId }) =>
+    requireDocument(context, getBookingRef(context, { id: bookingId, userId: context.userId })),
+  run: (context, input, booking) => cancelIfActive(context, booking, null),
 };
 
 export const cancelBookingAsOrganizer = {
   access: 'organizer',
-  input: z.object({ bookingId: idSchema, reason: reasonSchema }),
-  async run(context, { bookingId, reason }) {
-    await cancelIfActive(context, await requireArenaDocument(context, 'bookings', bookingId), reason);
-  },
+  input: z.object({ bookingId: idSchema, userId: idSchema, reason: reasonSchema }),
+  preload: (context, { bookingId, userId }) =>
+    requireDocument(context, getBookingRef(context, { id: bookingId, userId })),
+  run: (context, { reason }, booking) => cancelIfActive(context, booking, reason),
 };

@@ -1,10 +1,18 @@
 import { FieldPath, FieldValue } from 'firebase-admin/firestore';
-import { getArenaCollection } from '../core/documents.js';
+import { getOpponentId } from '../../domain/matches.js';
+import { listChallengeRefs } from '../challenges/challengeDocuments.js';
 
-function updateLink(context, { challengeId, userId }, value) {
+/** Returns the fields that link a booking of `userId` to `challenge`, or to none if that is null. */
+export const getLinkFields = (challenge, userId) => ({
+  challengeId: challenge && challenge.id,
+  opponentId: challenge && getOpponentId(challenge, userId),
+});
+
+function updateLink(context, { challengeId, userId, opponentId }, value) {
   if (!challengeId) return;
-  const challengeRef = getArenaCollection(context, 'challenges').doc(challengeId);
-  context.transaction.update(challengeRef, new FieldPath('bookings', userId), value);
+  for (const ref of listChallengeRefs(context, { id: challengeId, playerIds: [userId, opponentId] })) {
+    context.transaction.update(ref, new FieldPath('bookings', userId), value);
+  }
 }
 
 /** Copies `booking` to its challenge, if it has one, where the opponent can read it. */

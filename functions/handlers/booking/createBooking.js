@@ -6,7 +6,7 @@ import { Refusal } from '../../domain/refusal.js';
 import { findCourt } from '../../domain/schedule.js';
 import { isSameSlot } from '../../domain/slots.js';
 import { getAllowanceRef, getBlocksRef } from './documents.js';
-import { assertLinkAllowed, setBookingChallenge } from './linkBooking.js';
+import { requireLinkableChallenge, setBookingChallenge } from './linkBooking.js';
 import { requireBookableSlot } from './requireBookableSlot.js';
 import { writeBooking } from './writeBooking.js';
 
@@ -40,8 +40,8 @@ export const createBooking = {
     if (isAtBookingLimit(allowance, now)) {
       throw new Refusal('booking-limit', { bookings: listHeldBookings(allowance, now) });
     }
-    if (challengeId) await assertLinkAllowed(context, slot, challengeId);
+    const challenge = challengeId && (await requireLinkableChallenge(context, slot, challengeId));
 
-    return writeBooking(context, { slot, userId, allowance, challengeId });
+    return writeBooking(context, { slot, userId, allowance, challenge });
   },
 };

@@ -3,12 +3,14 @@ import { listBookedSlots } from '../../domain/availability.js';
 import { dropEndedOccurrences } from '../../domain/blocks.js';
 import { BOOKING_WINDOW_DAYS, getSlotId, hasEnded } from '../../domain/slots.js';
 import { addDays, DAY_MS, getLocalDate, parseDate } from '../../domain/time.js';
-import { getArenaCollection } from '../core/documents.js';
+import { getArenaCollection, getPlayerCollection } from '../core/documents.js';
 
 // Measured from midnight UTC. Covers overnight hours in every timezone.
 const DAY_RETENTION_MS = 4 * DAY_MS;
 
-export const getBookingRef = (context, bookingId) => getArenaCollection(context, 'bookings').doc(bookingId);
+export const getBookingCollection = (context, userId) => getPlayerCollection(context, userId, 'bookings');
+
+export const getBookingRef = (context, { id, userId }) => getBookingCollection(context, userId).doc(id);
 
 export const getSlotRef = (context, slot) => getArenaCollection(context, 'slots').doc(getSlotId(slot));
 

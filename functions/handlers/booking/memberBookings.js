@@ -1,6 +1,7 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { listHeldBookings } from '../../domain/allowance.js';
 import { hasEnded } from '../../domain/slots.js';
+import { getArenaId } from '../core/documents.js';
 import { runTransaction } from '../core/transaction.js';
 import { deleteChallengeLink } from './challengeLinks.js';
 import { getAllowanceRef, getBookingRef, getSlotRef } from './documents.js';
@@ -14,7 +15,9 @@ export async function cancelMemberBookings(context, userId) {
   const allowance = await transaction.getDocument(getAllowanceRef(context, userId));
   if (!allowance) return;
 
-  const bookingRefs = listHeldBookings(allowance, context.now).map(({ id }) => getBookingRef(context, id));
+  const bookingRefs = listHeldBookings(allowance, context.now).map((booking) =>
+    getBookingRef(context, booking),
+  );
   await releaseBookings(context, await transaction.getDocuments(bookingRefs));
 
   const slotRefs = (allowance.watches ?? []).map((watch) => getSlotRef(context, watch));
@@ -31,14 +34,14 @@ async function deleteBooking(context, booking) {
     await releaseBookings(context, [booking], { areSlotsBookable: false });
   }
   deleteChallengeLink(context, booking);
-  context.transaction.delete(getBookingRef(context, booking.id));
+  context.transaction.delete(getBookingRef(context, booking));
   context.transaction.delete(getAllowanceRef(context, booking.userId));
 }
 
 async function deleteBookings(context, bookingRefs) {
   const bookings = await context.transaction.getDocuments(bookingRefs);
   for (const [index, booking] of bookings.entries()) {
-    const arena = { id: bookingRefs[index].parent.parent.id };
+    const arena = { id: getArenaId(bookingRefs[index]) };
     if (booking) await deleteBooking({ ...context, arena }, booking);
   }
 }

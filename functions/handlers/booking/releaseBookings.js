@@ -5,7 +5,7 @@ import { getAllowanceRef, getBookingRef, getSlotRef, markSlotsFree } from './doc
 
 function releaseBooking(context, booking, cancelReason) {
   const { id: bookingId, userId, courtId, start } = booking;
-  context.transaction.update(getBookingRef(context, bookingId), { status: 'cancelled', cancelReason });
+  context.transaction.update(getBookingRef(context, booking), { status: 'cancelled', cancelReason });
   context.transaction.delete(getSlotRef(context, booking));
   context.transaction.set(
     getAllowanceRef(context, userId),

@@ -10,8 +10,8 @@ import { getBookingRef, markSlotsBooked, markSlotsFree, readBookedSlots } from '
 
 async function moveBookingsBetweenDays(context, movedSlots) {
   const bookings = await readBookingsOfSlots(context, movedSlots);
-  bookings.forEach(({ id }, index) => {
-    context.transaction.update(getBookingRef(context, id), { date: movedSlots[index].nextDate });
+  bookings.forEach((booking, index) => {
+    context.transaction.update(getBookingRef(context, booking), { date: movedSlots[index].nextDate });
   });
   markSlotsFree(context, movedSlots);
   markSlotsBooked(

@@ -1,23 +1,23 @@
 import { listUpcomingBookings } from '../../domain/allowance.js';
 import { DAY_MS } from '../../domain/time.js';
-import { getArenaCollection } from '../core/documents.js';
-import { writeChallengeLink } from './challengeLinks.js';
-import { getAllowanceRef, getSlotRef, markSlotsBooked } from './documents.js';
+import { getLinkFields, writeChallengeLink } from './challengeLinks.js';
+import { getAllowanceRef, getBookingCollection, getSlotRef, markSlotsBooked } from './documents.js';
 
 /**
  * Writes a booking of `slot`, a `{ date, courtId, start, end }`, and every copy of it. `allowance` is the
  * owner's, read in this transaction. The commit fails with ALREADY_EXISTS if the slot is booked.
  */
-export function writeBooking(context, { slot, userId, allowance, challengeId }) {
+export function writeBooking(context, { slot, userId, allowance, challenge }) {
   const { transaction, now } = context;
   const { date, courtId, start, end } = slot;
-  const bookingRef = getArenaCollection(context, 'bookings').doc();
-  const fields = { userId, courtId, start, end, challengeId };
+  const bookingRef = getBookingCollection(context, userId).doc();
+  const fields = { userId, courtId, start, end, ...getLinkFields(challenge, userId) };
   const booking = { id: bookingRef.id, ...fields };
 
   // Never read first: a read lock would queue the losers of a race, where `create` fails them at once.
   transaction.create(getSlotRef(context, slot), {
     bookingId: booking.id,
+    userId,
     watcherIds: [],
     expiresAt: end + DAY_MS,
   });

@@ -7,8 +7,9 @@ import { requireArenaDocument } from '../core/documents.js';
 import { assertSeasonOpen } from '../matches/assertSeasonOpen.js';
 import { enqueueNotification } from '../notifications/enqueueNotification.js';
 import { readStandings } from '../standings/store.js';
+import { updateChallenge } from './challengeDocuments.js';
 import { recordMissedChallenge, resetMissedChallenges } from './missedChallenges.js';
-import { assertChallengeStatus, getChallengeRef } from './openChallenges.js';
+import { assertChallengeStatus } from './openChallenges.js';
 
 async function requireReceivedChallenge(context, challengeId) {
   const challenge = await requireArenaDocument(context, 'challenges', challengeId);
@@ -16,13 +17,9 @@ async function requireReceivedChallenge(context, challengeId) {
   return challenge;
 }
 
-async function bookOfferedStart(context, { id, challengerId, challengedId, offeredStarts }, start) {
-  if (!offeredStarts.includes(start)) throw new Refusal('start-not-offered');
-  const { courtId } = await bookFreeCourt(context, {
-    start,
-    ownerIds: [challengerId, challengedId],
-    challengeId: id,
-  });
+async function bookOfferedStart(context, challenge, start) {
+  if (!challenge.offeredStarts.includes(start)) throw new Refusal('start-not-offered');
+  const { courtId } = await bookFreeCourt(context, challenge, start);
   return { courtId, start };
 }
 
@@ -30,25 +27,23 @@ export const acceptChallenge = {
   access: 'member',
   input: z.object({ challengeId: idSchema, start: timestampSchema.nullable().default(null) }),
 
-  async run(context, { challengeId, start }) {
+  preload: (context, { challengeId }) =>
+    Promise.all([requireReceivedChallenge(context, challengeId), readStandings(context)]),
+
+  async run(context, { challengeId, start }, [challenge, standings]) {
     const { userId, now } = context;
-    const challenge = await requireReceivedChallenge(context, challengeId);
     if (getChallengeStatus(challenge, now) === 'accepted') {
       const isStartBooked = Object.values(challenge.bookings).some((link) => link.start === start);
       if (start !== null && !isStartBooked) throw new Refusal('accepted-without-start');
       return;
     }
     assertChallengeStatus(context, challenge, 'pending');
-    assertSeasonOpen(context, await readStandings(context));
+    assertSeasonOpen(context, standings);
 
     const bookedSlot = start === null ? null : await bookOfferedStart(context, challenge, start);
 
     const playBy = now + PLAY_WINDOW_MS;
-    context.transaction.update(getChallengeRef(context, challengeId), {
-      status: 'accepted',
-      acceptedAt: now,
-      playBy,
-    });
+    updateChallenge(context, challenge, { status: 'accepted', acceptedAt: now, playBy });
     resetMissedChallenges(context, userId);
     enqueueNotification(context, {
       userId: challenge.challengerId,
@@ -67,7 +62,7 @@ export const declineChallenge = {
     if (challenge.status === 'declined') return;
     assertChallengeStatus(context, challenge, 'pending');
 
-    context.transaction.update(getChallengeRef(context, challengeId), { status: 'declined' });
+    updateChallenge(context, challenge, { status: 'declined' });
     await recordMissedChallenge(context, challenge, context.now);
     enqueueNotification(context, {
       userId: challenge.challengerId,

@@ -1,10 +1,12 @@
 import { CHALLENGE_DEADLINES } from '../../domain/challenges.js';
 import { getArenaRef } from '../core/documents.js';
 import { storePassedDeadlines } from '../matches/storePassedDeadlines.js';
+import { updateChallenge } from './challengeDocuments.js';
 import { recordMissedChallenge } from './missedChallenges.js';
 
-async function countExpiredChallenge(context, challenge) {
-  if (challenge.status !== 'expired') return;
+async function saveStatus(context, challenge, status) {
+  updateChallenge(context, challenge, { status });
+  if (status !== 'expired') return;
   const arena = await context.transaction.getDocument(getArenaRef(context, context.arena.id));
   await recordMissedChallenge({ ...context, arena }, challenge, challenge.respondBy);
 }
@@ -15,6 +17,6 @@ export const expireChallenges = {
     storePassedDeadlines(context, {
       collectionName: 'challenges',
       deadlines: CHALLENGE_DEADLINES,
-      onStatusChange: countExpiredChallenge,
+      saveStatus,
     }),
 };

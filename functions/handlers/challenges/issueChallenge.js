@@ -7,7 +7,8 @@ import { Refusal } from '../../domain/refusal.js';
 import { findSlot, getSlotRefusalReason } from '../../domain/slots.js';
 import { enqueueNotification } from '../notifications/enqueueNotification.js';
 import { readStandings } from '../standings/store.js';
-import { getChallengeRef, listOpenChallenges } from './openChallenges.js';
+import { getChallengeRef, insertChallenge } from './challengeDocuments.js';
+import { listOpenChallenges } from './openChallenges.js';
 
 const offeredStartsSchema = z
   .array(timestampSchema)
@@ -42,14 +43,15 @@ export const issueChallenge = {
     offeredStarts: offeredStartsSchema.default([]),
   }),
 
-  async run(context, { challengeId, challengedId, offeredStarts }) {
-    const { transaction, arena, userId, now } = context;
-    const challengeRef = getChallengeRef(context, challengeId);
-    const [storedChallenge, standings, challenges] = await Promise.all([
-      transaction.getDocument(challengeRef),
+  preload: (context, { challengeId }) =>
+    Promise.all([
+      context.transaction.getDocument(getChallengeRef(context, challengeId)),
       readStandings(context),
-      listOpenChallenges(context, { userId }),
-    ]);
+      listOpenChallenges(context, { userId: context.userId }),
+    ]),
+
+  async run(context, { challengeId, challengedId, offeredStarts }, [storedChallenge, standings, challenges]) {
+    const { arena, userId, now } = context;
     if (storedChallenge) {
       assertSameChallenge(storedChallenge, { challengerId: userId, challengedId, offeredStarts });
       return { challengeId };
@@ -76,7 +78,7 @@ export const issueChallenge = {
       },
       now,
     );
-    transaction.create(challengeRef, challenge);
+    insertChallenge(context, { ...challenge, id: challengeId });
     enqueueNotification(context, {
       userId: challengedId,
       type: 'challenge-received',

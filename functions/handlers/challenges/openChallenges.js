@@ -5,11 +5,8 @@ import {
 } from '../../domain/challenges.js';
 import { getOpponentId } from '../../domain/matches.js';
 import { Refusal } from '../../domain/refusal.js';
-import { getArenaCollection } from '../core/documents.js';
 import { enqueueNotification } from '../notifications/enqueueNotification.js';
-
-export const getChallengeRef = (context, challengeId) =>
-  getArenaCollection(context, 'challenges').doc(challengeId);
+import { getOpenChallengeCollection, getPlayerChallenges, updateChallenge } from './challengeDocuments.js';
 
 export function assertChallengeStatus({ now }, challenge, expectedStatus) {
   const reason = getChallengeStatusRefusalReason(challenge, expectedStatus, now);
@@ -18,8 +15,9 @@ export function assertChallengeStatus({ now }, challenge, expectedStatus) {
 
 /** Returns the challenges that are open at `context.now`: those of `userId`, or else the whole arena's. */
 export async function listOpenChallenges(context, { userId } = {}) {
-  const arenaQuery = getArenaCollection(context, 'challenges').where('status', 'in', OPEN_CHALLENGE_STATUSES);
-  const query = userId ? arenaQuery.where('playerIds', 'array-contains', userId) : arenaQuery;
+  const query = userId
+    ? getPlayerChallenges(context, userId).where('status', 'in', OPEN_CHALLENGE_STATUSES)
+    : getOpenChallengeCollection(context);
   const challenges = await context.transaction.runQuery(query);
   return challenges.filter((challenge) => isChallengeOpen(challenge, context.now));
 }
@@ -27,10 +25,7 @@ export async function listOpenChallenges(context, { userId } = {}) {
 /** `cause` is 'withdrawn', 'organizer', 'away', 'left' or 'season-closed'. Notifies every player but the caller. */
 export function cancelChallenges(context, challenges, cause) {
   for (const challenge of challenges) {
-    context.transaction.update(getChallengeRef(context, challenge.id), {
-      status: 'cancelled',
-      cancelCause: cause,
-    });
+    updateChallenge(context, challenge, { status: 'cancelled', cancelCause: cause });
     for (const userId of challenge.playerIds.filter((playerId) => playerId !== context.userId)) {
       enqueueNotification(context, {
         userId,

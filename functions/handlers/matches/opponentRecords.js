@@ -1,7 +1,7 @@
 import { FieldValue } from 'firebase-admin/firestore';
-import { getCountedResult, getOpponentId, getOpponentRecordId } from '../../domain/matches.js';
+import { getCountedResult, getOpponentId } from '../../domain/matches.js';
 import { getResultTotals } from '../../domain/points.js';
-import { getArenaCollection } from '../core/documents.js';
+import { getPlayerCollection } from '../core/documents.js';
 
 // A walkover has a win but no loss, so counting it would make the two players' records disagree.
 const getPlayedResult = (match) => (match.walkover ? null : getCountedResult(match));
@@ -17,9 +17,8 @@ export function updateOpponentRecords(context, previousMatch, match) {
     if (winDelta === 0 && lossDelta === 0) continue;
 
     context.transaction.set(
-      getArenaCollection(context, 'opponentRecords').doc(getOpponentRecordId(userId, opponentId)),
+      getPlayerCollection(context, userId, 'opponentRecords').doc(opponentId),
       {
-        userId,
         opponentId,
         wins: FieldValue.increment(winDelta),
         losses: FieldValue.increment(lossDelta),

@@ -3,7 +3,7 @@ import { idSchema } from '../../domain/fields.js';
 import { REVIEW_WINDOW_MS } from '../../domain/matches.js';
 import { hasSameOutcome, outcomeSchema, resolveOutcome } from '../../domain/outcome.js';
 import { getPostRefusal } from '../../domain/postEligibility.js';
-import { getChallengeRef } from '../challenges/openChallenges.js';
+import { updateChallenge } from '../challenges/challengeDocuments.js';
 import { loadStandingsDraft } from '../standings/store.js';
 import { saveMatch } from './matchDocuments.js';
 import { notifyAboutMatch } from './notifyAboutMatch.js';
@@ -43,12 +43,6 @@ async function postMatch(context, draft, match, postFields) {
     disputeBy,
     reviewerIds,
   });
-  if (match.challengeId) {
-    context.transaction.update(getChallengeRef(context, match.challengeId), {
-      status: 'played',
-      matchId: match.id,
-    });
-  }
   await saveStandingsAndBracket(context, draft, postedMatch);
   notifyAboutMatch(context, match, { type: 'result-posted', params: { deadline: disputeBy } });
 }
@@ -82,6 +76,7 @@ export const postResult = {
     const postFields = { ...resolveOutcome(match, outcome, standings), postedBy: userId, postedAt: now };
     if (friendly) proposeFriendly(context, draft, match, postFields);
     else await postMatch(context, draft, match, postFields);
+    if (challenge) updateChallenge(context, challenge, { status: 'played', matchId: match.id });
     return { matchId: match.id };
   },
 };

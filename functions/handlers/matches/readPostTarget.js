@@ -5,9 +5,9 @@ import {
   FRIENDLY_INTERVAL_MS,
 } from '../../domain/matches.js';
 import { Refusal } from '../../domain/refusal.js';
-import { getChallengeRef } from '../challenges/openChallenges.js';
-import { getArenaCollection, requireArenaDocument } from '../core/documents.js';
-import { getMatchRef } from './matchDocuments.js';
+import { getChallengeRef } from '../challenges/challengeDocuments.js';
+import { requireArenaDocument } from '../core/documents.js';
+import { getMatchRef, getPlayerMatches } from './matchDocuments.js';
 
 async function readChallengeTarget(context, challengeId) {
   const [challenge, storedMatch] = await context.transaction.getDocuments([
@@ -23,7 +23,7 @@ async function readFriendlyTarget(context, friendly) {
   const [storedMatch, pairMatches] = await Promise.all([
     context.transaction.getDocument(getMatchRef(context, newMatch.id)),
     context.transaction.runQuery(
-      getArenaCollection(context, 'matches')
+      getPlayerMatches(context, context.userId)
         .where('pairKey', '==', newMatch.pairKey)
         .where('status', 'in', BLOCKING_FRIENDLY_STATUSES)
         .where('postedAt', '>', context.now - FRIENDLY_INTERVAL_MS)

@@ -1,7 +1,7 @@
 import { getCountedResult, toStandingsResult } from '../../domain/matches.js';
-import { applyResult } from '../../domain/standingsDraft/results.js';
+import { applyResult, findResultClassId } from '../../domain/standingsDraft/results.js';
 import { reviseResult } from '../standings/store.js';
-import { saveMatch } from './matchDocuments.js';
+import { getDisputedMatchRef, saveMatch, updateMatchEffects } from './matchDocuments.js';
 import { updateOpponentRecords } from './opponentRecords.js';
 
 function saveResult(context, previousMatch, match) {
@@ -13,8 +13,9 @@ function saveResult(context, previousMatch, match) {
 /** Gives `previousMatch` its first result, and adds that to `draft`. Returns the saved match. */
 export function recordResult(context, draft, previousMatch, changes) {
   const match = { ...previousMatch, ...changes, seasonId: draft.standings.season.id };
-  const effects = applyResult(draft, toStandingsResult(match));
-  return saveResult(context, previousMatch, { ...match, effects });
+  const result = toStandingsResult(match);
+  const ladderClassId = findResultClassId(draft.standings, result);
+  return saveResult(context, previousMatch, { ...match, ladderClassId, effects: applyResult(draft, result) });
 }
 
 /** Records a walkover against a player who left the arena. Nobody can dispute it, so it is confirmed at once. */
@@ -29,6 +30,8 @@ export const recordForfeit = (context, draft, fixtureMatch, winnerId) =>
 /** Changes a recorded result, and replaces or removes it in `draft`. Returns the saved match. */
 export async function recordRevision(context, draft, previousMatch, changes) {
   const match = { ...previousMatch, ...changes };
-  const effects = await reviseResult(context, draft, match.id, getCountedResult(match));
+  const { effects, changedMatches } = await reviseResult(context, draft, match, getCountedResult(match));
+  for (const changedMatch of changedMatches) updateMatchEffects(context, changedMatch);
+  if (previousMatch.status === 'disputed') context.transaction.delete(getDisputedMatchRef(context, match.id));
   return saveResult(context, previousMatch, { ...match, effects });
 }

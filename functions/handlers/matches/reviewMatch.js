@@ -2,7 +2,6 @@ import { z } from 'zod';
 import { idSchema } from '../../domain/fields.js';
 import { disputeSchema, getMatchStatus, getReviewRefusalReason } from '../../domain/matches.js';
 import { Refusal } from '../../domain/refusal.js';
-import { listOrganizerIds } from '../arenas/memberships.js';
 import { requireArenaDocument } from '../core/documents.js';
 import { loadStandingsDraft } from '../standings/store.js';
 import { saveMatch } from './matchDocuments.js';
@@ -49,7 +48,7 @@ export const disputeMatch = {
     const refusalReason = getReviewRefusalReason(match, userId, now);
     if (refusalReason) throw new Refusal(refusalReason);
 
-    const [draft, organizerIds] = await Promise.all([loadStandingsDraft(context), listOrganizerIds(context)]);
+    const draft = await loadStandingsDraft(context);
     const disputedMatch = await recordRevision(context, draft, match, {
       status: 'disputed',
       reviewerIds: [],
@@ -58,7 +57,7 @@ export const disputeMatch = {
     await saveStandingsAndBracket(context, draft, disputedMatch);
     notifyAboutMatch(context, match, {
       type: 'dispute-opened',
-      userIds: [...match.playerIds, ...organizerIds],
+      userIds: [...match.playerIds, ...draft.standings.organizerIds],
     });
   },
 };

@@ -3,7 +3,6 @@ import { idSchema } from '../../domain/fields.js';
 import { getRulingRefusalReason } from '../../domain/matches.js';
 import { hasSameOutcome, outcomeSchema, resolveOutcome } from '../../domain/outcome.js';
 import { Refusal } from '../../domain/refusal.js';
-import { listOrganizerIds } from '../arenas/memberships.js';
 import { requireArenaDocument } from '../core/documents.js';
 import { loadStandingsDraft } from '../standings/store.js';
 import { notifyAboutMatch } from './notifyAboutMatch.js';
@@ -12,12 +11,8 @@ import { saveStandingsAndBracket } from './saveStandingsAndBracket.js';
 
 /** Refuses unless the calling organizer may rule on `match`. Returns the standings draft. */
 async function authorizeRuling(context, match) {
-  const [draft, organizerIds] = await Promise.all([loadStandingsDraft(context), listOrganizerIds(context)]);
-  const reason = getRulingRefusalReason(match, {
-    userId: context.userId,
-    organizerIds,
-    season: draft.standings.season,
-  });
+  const draft = await loadStandingsDraft(context);
+  const reason = getRulingRefusalReason(match, context.userId, draft.standings);
   if (reason) throw new Refusal(reason);
   return draft;
 }

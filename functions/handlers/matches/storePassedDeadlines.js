@@ -1,18 +1,16 @@
 import { getStatusAt } from '../../domain/deadlines.js';
+import { getArenaId } from '../core/documents.js';
 import { runTransaction } from '../core/transaction.js';
 
 const PAGE_SIZE = 25;
 
-function storeCurrentStatus(jobContext, ref, { deadlines, onStatusChange }) {
-  return runTransaction({ ...jobContext, arena: { id: ref.parent.parent.id } }, async (context) => {
+function storeCurrentStatus(jobContext, ref, { deadlines, saveStatus }) {
+  return runTransaction({ ...jobContext, arena: { id: getArenaId(ref) } }, async (context) => {
     // A command, or another run of the job, can have changed the record since the query.
     const record = await context.transaction.getDocument(ref);
     if (!record) return;
     const status = getStatusAt(record, deadlines, context.now);
-    if (status === record.status) return;
-
-    context.transaction.update(ref, { status });
-    await onStatusChange?.(context, { ...record, status });
+    if (status !== record.status) await saveStatus(context, record, status);
   });
 }
 

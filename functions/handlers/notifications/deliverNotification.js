@@ -51,9 +51,9 @@ async function sendMail(context, notification) {
 /** Mails one notification. Cloud Functions runs the trigger again, with backoff, while it rejects. */
 export const deliverNotification = {
   event: 'created',
-  document: 'notifications/{notificationId}',
-  async run(context, event) {
-    const notificationRef = getNotificationCollection(context).doc(event.params.notificationId);
+  document: 'users/{userId}/notifications/{notificationId}',
+  async run(context, { params: { userId, notificationId } }) {
+    const notificationRef = getNotificationCollection(context, userId).doc(notificationId);
     const notification = await acquireLease(context, notificationRef);
     if (!notification) return;
 

@@ -1,8 +1,10 @@
 import { DAY_MS } from '../../domain/time.js';
+import { getUserRef } from '../core/documents.js';
 
 const RETENTION_MS = 7 * DAY_MS;
 
-export const getNotificationCollection = ({ db }) => db.collection('notifications');
+export const getNotificationCollection = (context, userId) =>
+  getUserRef(context, userId).collection('notifications');
 
 /**
  * Writes an event for `userId` in the caller's transaction, so that it is delivered only after a commit.
@@ -10,7 +12,7 @@ export const getNotificationCollection = ({ db }) => db.collection('notification
  */
 export function enqueueNotification(context, { userId, type, params }) {
   const { transaction, arena, now } = context;
-  transaction.create(getNotificationCollection(context).doc(), {
+  transaction.create(getNotificationCollection(context, userId).doc(), {
     userId,
     arenaId: arena.id,
     type,

@@ -1,15 +1,11 @@
 import { z } from 'zod';
 import { Refusal } from '../../domain/refusal.js';
 import { seasonIdSchema } from '../../domain/seasons.js';
-import {
-  createSeasonSummaries,
-  getSeasonSummaryId,
-  toArchivedStandings,
-} from '../../domain/seasonSummaries.js';
+import { createSeasonSummaries, toArchivedStandings } from '../../domain/seasonSummaries.js';
 import { encodeStandings } from '../../domain/standings.js';
 import { finishSeason } from '../../domain/standingsDraft/seasons.js';
 import { cancelChallenges, listOpenChallenges } from '../challenges/openChallenges.js';
-import { getArenaCollection, requireArenaDocument } from '../core/documents.js';
+import { getPlayerCollection, requireArenaDocument } from '../core/documents.js';
 import { cancelProposedFriendlies, findUnsettledMatches } from '../matches/matchDocuments.js';
 import { changeStandings, getArenaDate, getStandingsRef, writeSeason } from './store.js';
 
@@ -38,8 +34,10 @@ function archiveSeason(context, standings) {
     encodeStandings(toArchivedStandings(standings)),
   );
   for (const summary of createSeasonSummaries(standings, now)) {
-    const summaryId = getSeasonSummaryId(summary.seasonId, summary.userId);
-    transaction.set(getArenaCollection(context, 'seasonSummaries').doc(summaryId), summary);
+    transaction.set(
+      getPlayerCollection(context, summary.userId, 'seasonSummaries').doc(summary.seasonId),
+      summary,
+    );
   }
 }
 

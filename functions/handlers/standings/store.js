@@ -8,7 +8,7 @@ import {
   encodeStandings,
 } from '../../domain/standings.js';
 import { createDraft } from '../../domain/standingsDraft/draft.js';
-import { addPlayer } from '../../domain/standingsDraft/players.js';
+import { addOrganizer, addPlayer } from '../../domain/standingsDraft/players.js';
 import { getResultEventId, replaceResult } from '../../domain/standingsDraft/results.js';
 import { getLocalDate } from '../../domain/time.js';
 import { getArenaCollection, toDocument } from '../core/documents.js';
@@ -20,11 +20,15 @@ export const getSeasonRef = (context, seasonId) => getArenaCollection(context, '
 
 export const getArenaDate = ({ now, arena }) => getLocalDate(now, arena.timezone);
 
-const getEventCollection = (context) => getArenaCollection(context, 'ladderEvents');
+// A result that moves no ladder has a null `classId`.
+const getEventCollection = (context, { seasonId, classId }) =>
+  getArenaCollection(context, 'ladders')
+    .doc(`${seasonId}:${classId ?? ''}`)
+    .collection('ladderEvents');
 
 function writeEvents(context, draft) {
   for (const { id, ...event } of draft.events.values()) {
-    context.transaction.set(getEventCollection(context).doc(id), event);
+    context.transaction.set(getEventCollection(context, event).doc(id), event);
   }
 }
 
@@ -43,6 +47,7 @@ export function createInitialStandings(context, { founder }) {
   const classId = randomUUID();
   const draft = createDraft(createStandings(season, [{ id: classId, name: 'Class A', order: 1 }]));
   addPlayer(draft, { ...founder, classId });
+  addOrganizer(draft, founder.userId);
 
   context.transaction.create(getStandingsRef(context), encodeStandings(draft.standings));
   writeSeason(context, season);
@@ -78,34 +83,22 @@ export async function changeStandings(context, applyChange) {
   saveStandingsDraft(context, draft);
 }
 
-async function readResultEvent(context, draft, matchId) {
-  const eventId = getResultEventId(matchId);
-  return draft.events.get(eventId) ?? toDocument(await getEventCollection(context).doc(eventId).get());
-}
-
-async function readClassEvents(context, draft, classId) {
-  const snapshot = await getEventCollection(context)
-    .where('seasonId', '==', draft.standings.season.id)
-    .where('classId', '==', classId)
-    .get();
-  const storedEvents = snapshot.docs.map(toDocument).filter(({ id }) => !draft.events.has(id));
-  return [...storedEvents, ...draft.events.values()].filter((event) => event.classId === classId);
-}
-
 /**
- * Replaces the counted result of `matchId` with `result` (null leaves it out), replays its class's ladder, and
- * updates `effects` on the other matches whose move changed. Returns the effects of `result`.
+ * Replaces the counted result of `match` with `result` (null leaves it out), and replays its class's ladder.
+ * `draft` must have no unsaved event. Returns what `replaceResult` does.
  */
-export async function reviseResult(context, draft, matchId, result) {
+export async function reviseResult(
+  context,
+  draft,
+  { id: matchId, seasonId, ladderClassId: classId },
+  result,
+) {
   const { season } = draft.standings;
-  const event = await readResultEvent(context, draft, matchId);
-  if (season.status !== 'active' || event.seasonId !== season.id) throw new Refusal('season-closed');
+  if (season.status !== 'active' || seasonId !== season.id) throw new Refusal('season-closed');
 
-  const classEvents = event.classId ? await readClassEvents(context, draft, event.classId) : [];
-  const { effects, changedMatches } = replaceResult(draft, { event, classEvents, result });
-  for (const match of changedMatches) {
-    const matchRef = getArenaCollection(context, 'matches').doc(match.matchId);
-    context.transaction.update(matchRef, { effects: match.effects });
-  }
-  return effects;
+  const collection = getEventCollection(context, { seasonId, classId });
+  const eventId = getResultEventId(matchId);
+  const snapshots = classId ? (await collection.get()).docs : [await collection.doc(eventId).get()];
+  const classEvents = snapshots.map(toDocument);
+  return replaceResult(draft, { event: classEvents.find(({ id }) => id === eventId), classEvents, result });
 }

@@ -2,7 +2,7 @@ import { listScheduledFixtures, toFixtureMatch } from '../../domain/bracket.js';
 import { Refusal } from '../../domain/refusal.js';
 import { CURRENT_STATUSES, isTournamentCurrent } from '../../domain/tournaments.js';
 import { getArenaCollection, toDocument } from '../core/documents.js';
-import { getMatchRef, saveMatch } from '../matches/matchDocuments.js';
+import { deleteMatch, saveMatch } from '../matches/matchDocuments.js';
 
 export const getTournamentCollection = (context) => getArenaCollection(context, 'tournaments');
 
@@ -40,13 +40,15 @@ export function saveTournament(context, { id, updateTime, ...tournament }) {
 
 /** Writes `tournament`, and creates or deletes the scheduled matches that differ from `storedTournament`. */
 export function saveBracket(context, storedTournament, tournament) {
-  const storedMatchIds = listScheduledFixtures(storedTournament).map(({ matchId }) => matchId);
+  const storedFixtures = listScheduledFixtures(storedTournament);
+  const storedMatchIds = storedFixtures.map(({ matchId }) => matchId);
   const scheduledFixtures = listScheduledFixtures(tournament);
   const decidedFixtures = tournament.fixtures.filter(({ winnerId }) => winnerId);
   const retainedMatchIds = [...scheduledFixtures, ...decidedFixtures].map(({ matchId }) => matchId);
 
-  for (const matchId of storedMatchIds) {
-    if (!retainedMatchIds.includes(matchId)) context.transaction.delete(getMatchRef(context, matchId));
+  for (const fixture of storedFixtures) {
+    if (!retainedMatchIds.includes(fixture.matchId))
+      deleteMatch(context, toFixtureMatch(tournament, fixture));
   }
   for (const fixture of scheduledFixtures) {
     if (!storedMatchIds.includes(fixture.matchId)) saveMatch(context, toFixtureMatch(tournament, fixture));

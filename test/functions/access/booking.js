@@ -74,6 +74,7 @@ export const accessRows = [
   },
   createOrganizerRow('booking.cancelAsOrganizer', async (club) => ({
     bookingId: await createBooking(club),
+    userId: club.playerIds[0],
     reason: 'Net repair',
   })),
   createOrganizerRow(

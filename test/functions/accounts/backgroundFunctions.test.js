@@ -64,7 +64,7 @@ describe('deleteExpiredDocuments', () => {
     'signInStates',
     'signInTickets',
     'deletedUsers',
-    'notifications',
+    'users/ana/notifications',
     'arenas/riverside/slots',
     'arenas/riverside/days',
   ]) {

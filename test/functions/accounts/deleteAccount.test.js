@@ -41,10 +41,7 @@ test('deleting a player with a full history', async (testContext) => {
   });
 
   await testContext.test('deletes their bookings and notifications', async () => {
-    const notifications = await isolatedBackend.db
-      .collection('notifications')
-      .where('userId', '==', userId)
-      .get();
+    const notifications = await isolatedBackend.db.collection(`users/${userId}/notifications`).get();
     assert.deepEqual([await club.listDocuments('bookings'), notifications.size], [[], 0]);
   });
 

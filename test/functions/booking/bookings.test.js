@@ -113,8 +113,8 @@ describe('cancelling', () => {
   test('by an organizer sends the reason to the owner once', async () => {
     const { club, ownerId, booking } = await createClubWithBooking();
     const input = { bookingId: booking.id, reason: 'Net repair' };
-    await club.runAsOrganizer('booking.cancelAsOrganizer', input);
-    await club.runAsOrganizer('booking.cancelAsOrganizer', input);
+    await club.runAsOrganizer('booking.cancelAsOrganizer', { ...input, userId: ownerId });
+    await club.runAsOrganizer('booking.cancelAsOrganizer', { ...input, userId: ownerId });
     assert.deepEqual(await club.listNotifications('booking-cancelled'), [
       { userId: ownerId, params: { ...input, courtId: booking.courtId, start: booking.start } },
     ]);

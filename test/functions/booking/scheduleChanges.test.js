@@ -46,7 +46,10 @@ describe('a block', () => {
     const club = await createClub();
     const booking = await club.bookSlot('18:00', { courtId: club.courtIds[1] });
     await club.createBlock({ courtIds: null, reason: 'Rain', confirmedBookingIds: [booking.id] });
-    const { status, cancelReason } = await club.readDocument('bookings', booking.id);
+    const { status, cancelReason } = await club.readDocument(
+      `players/${booking.userId}/bookings`,
+      booking.id,
+    );
     assert.deepEqual({ status, cancelReason }, { status: 'cancelled', cancelReason: 'Rain' });
   });
 

@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { getOpponentRecordId } from '../../../functions/domain/matches.js';
 import { DAY_MS } from '../../../functions/domain/time.js';
 import { advanceClock, createLadderClub, PLAYER_A_WINS, PLAYER_B_WINS } from '../../support/ladderClub.js';
 import { assertRefused, createTestBackend } from '../../support/testBackend.js';
@@ -92,10 +91,7 @@ test('a resent dispute stores its edited reason', async () => {
 
 describe('an organizer’s ruling', () => {
   async function readRecord(club, userId, opponentId) {
-    const { wins, losses } = await club.readDocument(
-      'opponentRecords',
-      getOpponentRecordId(userId, opponentId),
-    );
+    const { wins, losses } = await club.readDocument(`players/${userId}/opponentRecords`, opponentId);
     return [wins, losses];
   }
 

@@ -25,11 +25,12 @@ beforeEach(async () => {
   sentMail.length = 0;
 });
 
-const listNotifications = async () =>
-  (await db.collection('notifications').where('userId', '==', anaId).get()).docs;
+const listNotifications = async () => (await db.collection(`users/${anaId}/notifications`).get()).docs;
 
 const runTrigger = (notificationId, overrides) =>
-  TRIGGERS.deliverNotification.run(backend.createContext(overrides), { params: { notificationId } });
+  TRIGGERS.deliverNotification.run(backend.createContext(overrides), {
+    params: { userId: anaId, notificationId },
+  });
 
 async function enqueueChallengeNotification() {
   await club.issueChallenge(benId, anaId);
@@ -69,7 +70,7 @@ test('a run that overlaps the sending one sends nothing, and asks to be retried'
 test('the lease of a crashed run expires', async () => {
   const notificationId = await enqueueChallengeNotification();
   const leasedUntil = Date.now() + LEASE_MS;
-  await db.doc(`notifications/${notificationId}`).update({ leasedUntil });
+  await db.doc(`users/${anaId}/notifications/${notificationId}`).update({ leasedUntil });
   await runTrigger(notificationId, { now: leasedUntil });
   assert.equal(sentMail.length, 1);
 });
@@ -112,7 +113,7 @@ describe('a mail failure', () => {
     const { id } = await club.runCommand(anaId, 'createBooking', getFutureSlot(), {
       mailer: UNREACHABLE_MAILER,
     });
-    assert.equal((await club.readDocument('bookings', id)).status, 'active');
+    assert.equal((await club.readDocument(`players/${anaId}/bookings`, id)).status, 'active');
   });
 });
 
@@ -162,6 +163,7 @@ test('the handlers supply every value that the wording uses', async () => {
   const ownBooking = await club.runCommand(anaId, 'createBooking', slot);
   await club.runCommand(club.organizerId, 'booking.cancelAsOrganizer', {
     bookingId: ownBooking.id,
+    userId: anaId,
     reason: 'Rain',
   });
 

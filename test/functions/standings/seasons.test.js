@@ -110,8 +110,7 @@ describe('closing', () => {
     await arenaRef.collection('standings').doc('current').set(encodeStandings(draft.standings));
 
     await closeSeason(club);
-    const snapshot = await arenaRef.collection('seasonSummaries').count().get();
-    assert.equal(snapshot.data().count, MAX_MEMBER_COUNT);
+    assert.equal((await club.listDocuments('seasonSummaries')).length, MAX_MEMBER_COUNT);
   });
 });
 
@@ -131,9 +130,8 @@ describe('a closed season', () => {
 
   test('has a summary of each member’s final figures', async () => {
     const userId = club.playerIds[2];
-    const id = `${club.seasonId}_${userId}`;
-    assert.deepEqual(await club.readDocument('seasonSummaries', id), {
-      id,
+    assert.deepEqual(await club.readDocument(`players/${userId}/seasonSummaries`, club.seasonId), {
+      id: club.seasonId,
       seasonId: club.seasonId,
       seasonName: 'Season 1',
       closedAt: CLOSING_TIME.now,

@@ -12,7 +12,6 @@ const OPERATORS = {
   '>': (value, operand) => value > operand,
   '>=': (value, operand) => value >= operand,
   in: (value, operand) => operand.includes(value),
-  'array-contains': (value, operand) => value.includes(operand),
 };
 
 function evaluateSource({ path, filters = [], order = [], limit }) {
