@@ -38,9 +38,11 @@ async function deleteSignIn(context, userId) {
 }
 
 async function finishDeletion(context, userId) {
-  await deleteUserBookings(context, userId);
-  await eraseDisputeReasons(context, userId);
-  await deleteQueryResults(getNotificationCollection(context, userId));
+  await Promise.all([
+    deleteUserBookings(context, userId),
+    eraseDisputeReasons(context, userId),
+    deleteQueryResults(getNotificationCollection(context, userId)),
+  ]);
   // Last, so that the user can still authenticate a retry after an earlier step fails.
   await deleteSignIn(context, userId);
   await getTombstones(context)

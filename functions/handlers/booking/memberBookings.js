@@ -53,8 +53,10 @@ export async function deleteUserBookings(context, userId) {
     .where('userId', '==', userId)
     .select()
     .limit(DELETION_PAGE_SIZE);
-  for (let page = await query.get(); !page.empty; page = await query.get()) {
+  let page;
+  do {
+    page = await query.get();
     const bookingRefs = page.docs.map(({ ref }) => ref);
     await runTransaction(context, (transactionContext) => deleteBookings(transactionContext, bookingRefs));
-  }
+  } while (page.size === DELETION_PAGE_SIZE);
 }

@@ -8,11 +8,15 @@ const eraseDisputeReason = (outerContext, matchRef) =>
     saveMatch(context, { ...match, dispute: { ...match.dispute, reason: null } });
   });
 
-/** Erases the free text that `userId` wrote in disputes, in every arena. Opens its own transactions. */
+/**
+ * Erases the reason of every dispute over a match of `userId`, in every arena. Either player's text can identify
+ * them. Opens its own transactions.
+ */
 export async function eraseDisputeReasons(context, userId) {
   const { docs } = await context.db
     .collectionGroup('matches')
-    .where('dispute.userId', '==', userId)
+    .where('playerIds', 'array-contains', userId)
+    .where('dispute.openedAt', '>', 0)
     .select()
     .get();
   await Promise.all(docs.map(({ ref }) => eraseDisputeReason(context, ref)));

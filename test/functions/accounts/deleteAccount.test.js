@@ -4,6 +4,7 @@ import { findEntry } from '../../../functions/domain/standings.js';
 import { HOUR_MS } from '../../../functions/domain/time.js';
 import { createUser } from '../../../dev/demo/members.js';
 import { dumpDatabase } from '../../support/databaseDump.js';
+import { createLadderClub } from '../../support/ladderClub.js';
 import { assertRefused, createTestBackend } from '../../support/testBackend.js';
 import { createTestClub } from '../../support/testClub.js';
 import { createPlayerWithHistory } from './playerWithHistory.js';
@@ -53,6 +54,15 @@ test('deleting a player with a full history', async (testContext) => {
   await testContext.test('adds only the tournament walkover to their opponent’s points', async () => {
     assert.equal(findEntry(await club.readStandings(), opponentId).points, pointsBefore + 10);
   });
+});
+
+test('erases an opponent’s dispute reason that names them', async () => {
+  const club = await createLadderClub(backend, 2);
+  const [opponentId, userId] = club.playerIds;
+  const matchId = await club.winChallenge(userId, opponentId);
+  await club.runCommand(opponentId, 'disputeMatch', { matchId, reason: 'Xiomara typed the wrong score' });
+  await backend.runCommand(userId, 'deleteAccount');
+  assert.deepEqual(await findStoredTexts(backend, ['Xiomara']), []);
 });
 
 test('needs neither a profile nor an arena', async () => {
