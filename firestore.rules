@@ -75,7 +75,7 @@ service cloud.firestore {
 
       match /players/{userId}/{collectionName}/{documentId} {
         allow read: if collectionName in ['playerMatches', 'opponentRecords', 'seasonSummaries'] && isMember(arenaId);
-        allow read: if collectionName in ['playerChallenges', 'bookings'] && isMember(arenaId) && isUser(userId);
+        allow read: if collectionName == 'bookings' && isMember(arenaId) && isUser(userId);
       }
 
       // A challenge names its players' bookings, which other members must not see.
@@ -84,8 +84,8 @@ service cloud.firestore {
         allow get: if isOrganizer(arenaId) || (isMember(arenaId) && request.auth.uid in resource.data.playerIds);
       }
 
-      match /allowances/{userId} {
-        allow get: if isMember(arenaId) && isUser(userId);
+      match /{collectionName}/{userId} {
+        allow get: if collectionName in ['allowances', 'challengeLists'] && isMember(arenaId) && isUser(userId);
       }
     }
   }

@@ -10,6 +10,8 @@ export const MAX_OFFERED_START_COUNT = 3;
 /** A player who declines or ignores this many challenges in a row appears in the organizer's queue. */
 export const MISSED_CHALLENGE_THRESHOLD = 2;
 
+export const MAX_LISTED_CHALLENGE_COUNT = 20;
+
 export const OPEN_CHALLENGE_STATUSES = ['pending', 'accepted'];
 
 /** Stored status → the field that holds its deadline, and the status after that deadline. */
@@ -54,3 +56,13 @@ export function getChallengeStatusRefusalReason(challenge, expectedStatus, now) 
   if (status === expectedStatus) return null;
   return getCancelCause(challenge, now) === 'unplayed' ? 'challenge-unplayed' : `challenge-${status}`;
 }
+
+/** Returns the challenges in a player's `challengeList`, which can be null, newest first. */
+export const listChallenges = (challengeList) =>
+  Object.values(challengeList?.challenges ?? {}).sort((first, second) => second.createdAt - first.createdAt);
+
+/** Returns the ended challenges that a new challenge displaces from `challengeList`. */
+export const listEvictedChallenges = (challengeList) =>
+  listChallenges(challengeList)
+    .slice(MAX_LISTED_CHALLENGE_COUNT - 1)
+    .filter(({ status }) => !OPEN_CHALLENGE_STATUSES.includes(status));

@@ -1,15 +1,12 @@
 import { useMember } from '../../context/AccountContext.js';
-import {
-  getChallengeSource,
-  getOpenChallengesSource,
-  getRecentChallengesSource,
-} from '../../firebase/challengeSources.js';
+import { getChallengeListSource, getChallengeSource } from '../../firebase/challengeSources.js';
 import { sendCommand } from '../../firebase/commands.js';
 import { getChallengeEligibility } from '../../functions/domain/challengeEligibility.js';
 import {
   getChallengeDeadline,
   getChallengeStatus,
   isChallengeOpen,
+  listChallenges,
 } from '../../functions/domain/challenges.js';
 import { useLiveQuery } from '../useLiveQuery.js';
 import { useNow } from '../useNow.js';
@@ -17,16 +14,25 @@ import { useServerQuery } from '../useServerQuery.js';
 
 const compareByDeadline = (first, second) => getChallengeDeadline(first) - getChallengeDeadline(second);
 
+function useOwnChallenges() {
+  const { arenaId, userId } = useMember();
+  const query = useLiveQuery(getChallengeListSource(arenaId, userId), { isPinned: true });
+  return query.data === undefined ? query : { ...query, data: listChallenges(query.data) };
+}
+
+/** A challenge in the user's own list needs no further read, so it also opens offline. */
 export function useChallenge(challengeId) {
   const { arenaId } = useMember();
-  return useLiveQuery(challengeId ? getChallengeSource(arenaId, challengeId) : null);
+  const ownQuery = useOwnChallenges();
+  const ownChallenge = ownQuery.data?.find(({ id }) => id === challengeId);
+  const query = useLiveQuery(challengeId && !ownChallenge ? getChallengeSource(arenaId, challengeId) : null);
+  return ownChallenge ? { ...ownQuery, data: ownChallenge } : query;
 }
 
 /** The user's pending and accepted challenges, earliest deadline first. */
 export function useOpenChallenges() {
-  const { arenaId, userId } = useMember();
   const now = useNow();
-  const query = useLiveQuery(getOpenChallengesSource(arenaId, userId), { isPinned: true });
+  const query = useOwnChallenges();
   return {
     ...query,
     data: query.data?.filter((challenge) => isChallengeOpen(challenge, now)).sort(compareByDeadline),
@@ -35,9 +41,8 @@ export function useOpenChallenges() {
 
 /** The user's latest challenges that are no longer open, newest first. */
 export function useRecentChallenges() {
-  const { arenaId, userId } = useMember();
   const now = useNow();
-  const query = useLiveQuery(getRecentChallengesSource(arenaId, userId));
+  const query = useOwnChallenges();
   return { ...query, data: query.data?.filter((challenge) => !isChallengeOpen(challenge, now)) };
 }
 

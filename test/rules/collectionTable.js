@@ -38,6 +38,8 @@ export const COLLECTION_ROWS = [
     readers: ['owner', 'organizer'],
     listers: [],
   },
+  { path: `${ARENA_PATH}/challengeLists/owner`, readers: ['owner'], listers: [] },
+  { path: `${ARENA_PATH}/challengeLists/removedOrganizer`, readers: [] },
   { path: `${ARENA_PATH}/openChallenges/sample`, readers: ['organizer'] },
   { path: `${ARENA_PATH}/missedChallenges/owner`, readers: ['organizer'] },
   { path: `${ARENA_PATH}/matches/sample`, readers: MEMBERS },
@@ -50,7 +52,6 @@ export const COLLECTION_ROWS = [
   { path: `${PLAYER_PATH}/playerMatches/sample`, readers: MEMBERS },
   { path: `${PLAYER_PATH}/opponentRecords/sample`, readers: MEMBERS },
   { path: `${PLAYER_PATH}/seasonSummaries/sample`, readers: MEMBERS },
-  { path: `${PLAYER_PATH}/playerChallenges/sample`, readers: ['owner'] },
   { path: `${PLAYER_PATH}/bookings/sample`, data: { userId: 'owner' }, readers: ['owner'] },
-  { path: `${ARENA_PATH}/players/removedOrganizer/playerChallenges/sample`, readers: [] },
+  { path: `${ARENA_PATH}/players/removedOrganizer/bookings/sample`, readers: [] },
 ];

@@ -1,10 +1,7 @@
 const findChallengeParams = (status) => async (backend) => {
-  const challenges = await backend.db
-    .collection('arenas/riverside/players/maya/playerChallenges')
-    .where('status', '==', status)
-    .limit(1)
-    .get();
-  return { challengeId: challenges.docs[0].id };
+  const challengeList = await backend.db.doc('arenas/riverside/challengeLists/maya').get();
+  const challenges = Object.values(challengeList.get('challenges'));
+  return { challengeId: challenges.find((challenge) => challenge.status === status).id };
 };
 
 export const screenCases = [

@@ -6,17 +6,15 @@ function listExpectedCopies([path, document]) {
   const [, arenaId] = path.split('/');
   const collectionName = path.split('/').at(-2);
   const { id, status, playerIds } = document;
-  const listPlayerCopies = (copyCollectionName) =>
-    playerIds.map((userId) => [`arenas/${arenaId}/players/${userId}/${copyCollectionName}/${id}`, document]);
 
   const copies = [];
   if (collectionName === 'matches') {
-    copies.push(...listPlayerCopies('playerMatches'));
+    for (const userId of playerIds)
+      copies.push([`arenas/${arenaId}/players/${userId}/playerMatches/${id}`, document]);
     if (status === 'disputed') copies.push([`arenas/${arenaId}/disputedMatches/${id}`, document]);
   }
   if (collectionName === 'challenges') {
     const { bookings, ...fields } = document;
-    copies.push(...listPlayerCopies('playerChallenges'));
     if (['pending', 'accepted'].includes(status))
       copies.push([`arenas/${arenaId}/openChallenges/${id}`, fields]);
   }
@@ -27,21 +25,44 @@ function listExpectedCopies([path, document]) {
   return copies;
 }
 
-const COPY_PATH_PATTERN = /\/(playerMatches|disputedMatches|playerChallenges|openChallenges|joinRequests)\//;
+const COPY_PATH_PATTERN = /\/(playerMatches|disputedMatches|openChallenges|joinRequests)\//;
 
-/** Asserts that the project holds exactly the copies that its matches, challenges and memberships require. */
-export async function assertCopiesConsistent(backend) {
-  const entries = Object.entries(await readAllDocuments(backend));
+function assertCopiedDocuments(entries) {
   assert.deepEqual(
     Object.fromEntries(entries.filter(([path]) => COPY_PATH_PATTERN.test(path))),
     Object.fromEntries(entries.flatMap(listExpectedCopies)),
   );
+}
 
-  const listedOrganizerIds = entries
-    .filter(([path]) => path.endsWith('/standings/current'))
-    .flatMap(([, standings]) => standings.organizerIds);
-  const organizerIds = entries
-    .filter(([path, document]) => path.startsWith('memberships/') && document.role === 'organizer')
-    .map(([, membership]) => membership.id);
-  assert.deepEqual(listedOrganizerIds.sort(), organizerIds.sort());
+const listCollection = (entries, collectionName) =>
+  entries.filter(([path]) => path.split('/').at(-2) === collectionName).map(([, document]) => document);
+
+function assertChallengeLists(entries) {
+  const challenges = listCollection(entries, 'challenges');
+  const copies = listCollection(entries, 'challengeLists').flatMap((list) => Object.values(list.challenges));
+  for (const copy of copies)
+    assert.deepEqual(
+      copy,
+      challenges.find(({ id }) => id === copy.id),
+    );
+  for (const { id } of listCollection(entries, 'openChallenges')) {
+    assert.equal(copies.filter((copy) => copy.id === id).length, 2);
+  }
+}
+
+function assertOrganizerIds(entries) {
+  const currentStandings = listCollection(entries, 'standings').filter(({ id }) => id === 'current');
+  const organizers = listCollection(entries, 'memberships').filter(({ role }) => role === 'organizer');
+  assert.deepEqual(
+    currentStandings.flatMap(({ organizerIds }) => organizerIds).sort(),
+    organizers.map(({ id }) => id).sort(),
+  );
+}
+
+/** Asserts that every copy of a match, challenge or membership in the project agrees with its original. */
+export async function assertCopiesConsistent(backend) {
+  const entries = Object.entries(await readAllDocuments(backend));
+  assertCopiedDocuments(entries);
+  assertChallengeLists(entries);
+  assertOrganizerIds(entries);
 }

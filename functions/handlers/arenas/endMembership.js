@@ -3,7 +3,7 @@ import { Refusal } from '../../domain/refusal.js';
 import { removePlayer } from '../../domain/standingsDraft/players.js';
 import { cancelMemberBookings } from '../booking/memberBookings.js';
 import { resetMissedChallenges } from '../challenges/missedChallenges.js';
-import { cancelChallenges, listOpenChallenges } from '../challenges/openChallenges.js';
+import { cancelChallenges, listPlayerOpenChallenges } from '../challenges/openChallenges.js';
 import { getArenaRef } from '../core/documents.js';
 import { cancelProposedFriendlies } from '../matches/matchDocuments.js';
 import { changeStandings } from '../standings/store.js';
@@ -18,7 +18,7 @@ async function appointSuccessor(context, draft, userId, successorId) {
 
 async function cancelCommitments(context, draft, userId) {
   const [challenges] = await Promise.all([
-    listOpenChallenges(context, { userId }),
+    listPlayerOpenChallenges(context, userId),
     cancelProposedFriendlies(context, userId),
     cancelMemberBookings(context, userId),
     withdrawFromTournaments(context, draft, userId),

@@ -1,6 +1,6 @@
-import { FieldPath, FieldValue } from 'firebase-admin/firestore';
+import { FieldValue } from 'firebase-admin/firestore';
 import { getOpponentId } from '../../domain/matches.js';
-import { listChallengeRefs } from '../challenges/challengeDocuments.js';
+import { mergeChallengeFields } from '../challenges/challengeDocuments.js';
 
 /** Returns the fields that link a booking of `userId` to `challenge`, or to none if that is null. */
 export const getLinkFields = (challenge, userId) => ({
@@ -10,9 +10,8 @@ export const getLinkFields = (challenge, userId) => ({
 
 function updateLink(context, { challengeId, userId, opponentId }, value) {
   if (!challengeId) return;
-  for (const ref of listChallengeRefs(context, { id: challengeId, playerIds: [userId, opponentId] })) {
-    context.transaction.update(ref, new FieldPath('bookings', userId), value);
-  }
+  const challenge = { id: challengeId, playerIds: [userId, opponentId] };
+  mergeChallengeFields(context, challenge, { bookings: { [userId]: value } });
 }
 
 /** Copies `booking` to its challenge, if it has one, where the opponent can read it. */

@@ -1,14 +1,24 @@
 import { z } from 'zod';
 import { getChallengeEligibility } from '../../domain/challengeEligibility.js';
-import { createChallenge, MAX_OFFERED_START_COUNT, PLAY_WINDOW_MS } from '../../domain/challenges.js';
+import {
+  createChallenge,
+  listChallenges,
+  MAX_OFFERED_START_COUNT,
+  PLAY_WINDOW_MS,
+} from '../../domain/challenges.js';
 import { idSchema, timestampSchema } from '../../domain/fields.js';
 import { hasSameOrder } from '../../domain/lists.js';
 import { Refusal } from '../../domain/refusal.js';
 import { findSlot, getSlotRefusalReason } from '../../domain/slots.js';
+import { toDocument } from '../core/documents.js';
 import { enqueueNotification } from '../notifications/enqueueNotification.js';
 import { readStandings } from '../standings/store.js';
-import { getChallengeRef, insertChallenge } from './challengeDocuments.js';
-import { listOpenChallenges } from './openChallenges.js';
+import {
+  getChallengeListRef,
+  getChallengeRef,
+  insertChallenge,
+  trimChallengeList,
+} from './challengeDocuments.js';
 
 const offeredStartsSchema = z
   .array(timestampSchema)
@@ -43,15 +53,18 @@ export const issueChallenge = {
     offeredStarts: offeredStartsSchema.default([]),
   }),
 
-  preload: (context, { challengeId }) =>
+  preload: (context, { challengeId, challengedId }) =>
     Promise.all([
-      context.transaction.getDocument(getChallengeRef(context, challengeId)),
       readStandings(context),
-      listOpenChallenges(context, { userId: context.userId }),
+      context.transaction.getDocument(getChallengeRef(context, challengeId)),
+      context.transaction.getDocument(getChallengeListRef(context, context.userId)),
+      // Read only for trimming. A lock would deadlock neighbours who challenge at the same time.
+      getChallengeListRef(context, challengedId).get().then(toDocument),
     ]),
 
-  async run(context, { challengeId, challengedId, offeredStarts }, [storedChallenge, standings, challenges]) {
+  async run(context, { challengeId, challengedId, offeredStarts }, preloaded) {
     const { arena, userId, now } = context;
+    const [standings, storedChallenge, challengerList, challengedList] = preloaded;
     if (storedChallenge) {
       assertSameChallenge(storedChallenge, { challengerId: userId, challengedId, offeredStarts });
       return { challengeId };
@@ -60,7 +73,7 @@ export const issueChallenge = {
     const { target, reason } = getChallengeEligibility({
       standings,
       userId,
-      challenges,
+      challenges: listChallenges(challengerList),
       timezone: arena.timezone,
       now,
     });
@@ -78,6 +91,8 @@ export const issueChallenge = {
       },
       now,
     );
+    trimChallengeList(context, challengerList);
+    trimChallengeList(context, challengedList);
     insertChallenge(context, { ...challenge, id: challengeId });
     enqueueNotification(context, {
       userId: challengedId,

@@ -1,26 +1,24 @@
-import {
-  getChallengeStatusRefusalReason,
-  isChallengeOpen,
-  OPEN_CHALLENGE_STATUSES,
-} from '../../domain/challenges.js';
+import { getChallengeStatusRefusalReason, isChallengeOpen, listChallenges } from '../../domain/challenges.js';
 import { getOpponentId } from '../../domain/matches.js';
 import { Refusal } from '../../domain/refusal.js';
 import { enqueueNotification } from '../notifications/enqueueNotification.js';
-import { getOpenChallengeCollection, getPlayerChallenges, updateChallenge } from './challengeDocuments.js';
+import { getChallengeListRef, getOpenChallengeCollection, updateChallenge } from './challengeDocuments.js';
 
 export function assertChallengeStatus({ now }, challenge, expectedStatus) {
   const reason = getChallengeStatusRefusalReason(challenge, expectedStatus, now);
   if (reason) throw new Refusal(reason);
 }
 
-/** Returns the challenges that are open at `context.now`: those of `userId`, or else the whole arena's. */
-export async function listOpenChallenges(context, { userId } = {}) {
-  const query = userId
-    ? getPlayerChallenges(context, userId).where('status', 'in', OPEN_CHALLENGE_STATUSES)
-    : getOpenChallengeCollection(context);
-  const challenges = await context.transaction.runQuery(query);
-  return challenges.filter((challenge) => isChallengeOpen(challenge, context.now));
+const filterOpenChallenges = ({ now }, challenges) =>
+  challenges.filter((challenge) => isChallengeOpen(challenge, now));
+
+export async function listPlayerOpenChallenges(context, userId) {
+  const challengeList = await context.transaction.getDocument(getChallengeListRef(context, userId));
+  return filterOpenChallenges(context, listChallenges(challengeList));
 }
+
+export const listArenaOpenChallenges = async (context) =>
+  filterOpenChallenges(context, await context.transaction.runQuery(getOpenChallengeCollection(context)));
 
 /** `cause` is 'withdrawn', 'organizer', 'away', 'left' or 'season-closed'. Notifies every player but the caller. */
 export function cancelChallenges(context, challenges, cause) {

@@ -5,7 +5,7 @@ import { endAbsence, endDueAbsences, startAbsence } from '../../domain/standings
 import { requireEntry } from '../../domain/standingsDraft/draft.js';
 import { getLocalDate } from '../../domain/time.js';
 import { resetMissedChallenges } from '../challenges/missedChallenges.js';
-import { cancelChallenges, listOpenChallenges } from '../challenges/openChallenges.js';
+import { cancelChallenges, listPlayerOpenChallenges } from '../challenges/openChallenges.js';
 import { runTransaction } from '../core/transaction.js';
 import { changeStandings, getArenaDate } from './store.js';
 
@@ -18,7 +18,7 @@ function requireSelfOrOrganizer(context, userId) {
 }
 
 async function clearChallenges(context, userId) {
-  const challenges = await listOpenChallenges(context, { userId });
+  const challenges = await listPlayerOpenChallenges(context, userId);
   if (challenges.length > 0 && !isOrganizer(context)) throw new Refusal('away-with-open-challenge');
   cancelChallenges(context, challenges, 'away');
   resetMissedChallenges(context, userId);

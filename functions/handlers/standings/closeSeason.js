@@ -4,7 +4,7 @@ import { seasonIdSchema } from '../../domain/seasons.js';
 import { createSeasonSummaries, toArchivedStandings } from '../../domain/seasonSummaries.js';
 import { encodeStandings } from '../../domain/standings.js';
 import { finishSeason } from '../../domain/standingsDraft/seasons.js';
-import { cancelChallenges, listOpenChallenges } from '../challenges/openChallenges.js';
+import { cancelChallenges, listArenaOpenChallenges } from '../challenges/openChallenges.js';
 import { getPlayerCollection, requireArenaDocument } from '../core/documents.js';
 import { cancelProposedFriendlies, findUnsettledMatches } from '../matches/matchDocuments.js';
 import { changeStandings, getArenaDate, getStandingsRef, writeSeason } from './store.js';
@@ -47,7 +47,7 @@ export const previewSeasonClose = {
   input: z.object({ seasonId: seasonIdSchema }),
   async run(context, { seasonId }) {
     await requireClosableSeason(context, await requireArenaDocument(context, 'seasons', seasonId));
-    return { openChallengeCount: (await listOpenChallenges(context)).length };
+    return { openChallengeCount: (await listArenaOpenChallenges(context)).length };
   },
 };
 
@@ -59,7 +59,7 @@ export const closeSeason = {
     if (season.status === 'closed') return;
     await changeStandings(context, async (draft) => {
       await requireClosableSeason(context, season);
-      cancelChallenges(context, await listOpenChallenges(context), 'season-closed');
+      cancelChallenges(context, await listArenaOpenChallenges(context), 'season-closed');
       await cancelProposedFriendlies(context);
       finishSeason(draft, getArenaDate(context));
       archiveSeason(context, draft.standings);
