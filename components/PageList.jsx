@@ -8,9 +8,6 @@ import { useScrollProps } from './useScrollProps.jsx';
 // FlashList otherwise anchors on a row, and scrolls when a result or a filter reorders the rows.
 const DISABLED_ANCHORING = { disabled: true };
 
-// FlashList's default on phones. Its default in a browser is twice that.
-const DRAW_DISTANCE = 250;
-
 function RowSeparator() {
   return <View style={tw`h-2`} />;
 }
@@ -24,7 +21,6 @@ export function PageList({ queries = [], pagedQuery, emptyState = null, ...listP
   return (
     <FlashList
       maintainVisibleContentPosition={DISABLED_ANCHORING}
-      drawDistance={DRAW_DISTANCE}
       keyExtractor={(item) => item.id}
       ItemSeparatorComponent={RowSeparator}
       ListEmptyComponent={<QueryView queries={queries}>{() => emptyState}</QueryView>}

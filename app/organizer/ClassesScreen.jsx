@@ -1,12 +1,10 @@
 import { useState } from 'react';
-import { AppText } from '../../components/AppText.jsx';
 import { Button } from '../../components/Button.jsx';
 import { CommandFeedback } from '../../components/CommandFeedback.jsx';
 import { ListRow } from '../../components/ListRow.jsx';
 import { Page } from '../../components/Page.jsx';
-import { PageList } from '../../components/PageList.jsx';
+import { ClassList } from '../../components/standings/ClassList.jsx';
 import { ReorderButtons } from '../../components/standings/ReorderButtons.jsx';
-import { tw } from '../../constants/tw.js';
 import { useMember } from '../../context/AccountContext.js';
 import { moveItem } from '../../functions/domain/lists.js';
 import { useCommand } from '../../hooks/useCommand.js';
@@ -36,15 +34,11 @@ export function ClassesScreen() {
         </>
       }
     >
-      <PageList
+      <ClassList
         queries={queries}
-        data={classes}
-        ListHeaderComponent={
-          <AppText tone="secondary" style={tw`mb-3`}>
-            Highest class first. Tap one to rename or delete it.
-          </AppText>
-        }
-        renderItem={({ item: playerClass, index }) => (
+        classes={classes}
+        hint="Highest class first. Tap one to rename or delete it."
+        renderClass={(playerClass, index) => (
           <ListRow
             title={playerClass.name}
             subtitle={formatPlayerCount(standings, playerClass.id)}

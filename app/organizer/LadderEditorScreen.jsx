@@ -1,8 +1,6 @@
-import { AppText } from '../../components/AppText.jsx';
 import { ListRow } from '../../components/ListRow.jsx';
 import { Page } from '../../components/Page.jsx';
-import { PageList } from '../../components/PageList.jsx';
-import { tw } from '../../constants/tw.js';
+import { ClassList } from '../../components/standings/ClassList.jsx';
 import { useMember } from '../../context/AccountContext.js';
 import { formatPlayerCount } from '../../utils/standingsLabels.js';
 
@@ -18,16 +16,11 @@ export function LadderEditorScreen({ navigation }) {
 
   return (
     <Page eyebrow="Organizer" title="Ladders" queries={queries} isScrollable={false}>
-      <PageList
+      <ClassList
         queries={queries}
-        data={[...standings.classes, NO_CLASS]}
-        keyExtractor={({ id }) => String(id)}
-        ListHeaderComponent={
-          <AppText tone="secondary" style={tw`mb-3`}>
-            Open a class to set its order, or to move its players to another class.
-          </AppText>
-        }
-        renderItem={({ item: { id, name } }) => (
+        classes={[...standings.classes, NO_CLASS]}
+        hint="Open a class to set its order, or to move its players to another class."
+        renderClass={({ id, name }) => (
           <ListRow
             icon={id ? 'podium' : 'people'}
             title={name}

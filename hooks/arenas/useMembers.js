@@ -18,8 +18,8 @@ const sortByName = (entries) =>
     .sort((first, second) => Number(first.key > second.key) - Number(first.key < second.key))
     .map(({ entry }) => entry);
 
-/** Returns the standings entry of every active member, in alphabetical order. */
-export function useSortedMembers() {
+/** Returns the standings entry of every active member, in alphabetical order, or none unless `isEnabled`. */
+export function useSortedMembers({ isEnabled = true } = {}) {
   const entries = useMember()?.standings.entries;
-  return useMemo(() => sortByName(entries ?? []), [entries]);
+  return useMemo(() => (isEnabled ? sortByName(entries) : []), [isEnabled, entries]);
 }

@@ -10,10 +10,10 @@ import { useSortedMembers } from './useMembers.js';
 export function useSuccession() {
   const { userId, memberQueries: queries } = useAccount();
   const standings = useMember()?.standings;
-  const members = useSortedMembers();
   const [selectedId, setSelectedId] = useState(null);
 
   const isRequired = Boolean(standings) && isSuccessorRequired(standings, userId);
+  const members = useSortedMembers({ isEnabled: isRequired });
   const candidates = useMemo(() => members.filter((entry) => entry.userId !== userId), [members, userId]);
   const hasSuccessor = isRequired && candidates.some((entry) => entry.userId === selectedId);
 
