@@ -1,4 +1,6 @@
+import { geohashForLocation } from 'geofire-common';
 import { createUser } from '../../dev/demo/members.js';
+import { TEST_ARENA } from '../support/testClub.js';
 import { expect, test } from './support/fixtures.js';
 import { getButton, getText } from './support/locators.js';
 
@@ -31,6 +33,25 @@ test('with location granted, arenas are listed nearest first', async ({ backend,
 
   await getButton(page, 'Search wider').click();
   await expect(getText(page, 'That’s every arena within 60 km.')).toBeVisible();
+});
+
+test('the nearest arena is found behind a full page of others', async ({ backend, openApp }) => {
+  const geolocation = { latitude: -36.85, longitude: 174.76 };
+  const batch = backend.db.batch();
+  function addArena(name, lat, lng = geolocation.longitude) {
+    const fields = { name, lat, lng, geohash: geohashForLocation([lat, lng]), courts: [], hidden: false };
+    batch.set(backend.db.doc(`arenas/${name}`), { ...TEST_ARENA, ...fields });
+  }
+  // At one longitude, geohashes ascend northwards.
+  for (let index = 0; index < 100; index++) addArena(`South-${index}`, geolocation.latitude - 0.002);
+  addArena('Nearest', geolocation.latitude);
+  await batch.commit();
+
+  const page = await openApp(await createNewcomer(backend), '/ArenaFinder', {
+    permissions: ['geolocation'],
+    geolocation,
+  });
+  await expect(getArenaRows(page).first()).toHaveText(/^Nearest/);
 });
 
 test('the current location gives a new arena its city and timezone', async ({ backend, openApp }) => {

@@ -30,14 +30,15 @@ describe('with only the required settings', () => {
       FIREBASE_PROJECT_ID: 'project',
       FIREBASE_APP_ID: 'app',
     };
-    render(<Root />);
   });
 
   test('opens at the sign-in screen', async () => {
+    render(<Root />);
     expect(await screen.findByLabelText(/e-mail/i)).toBeOnTheScreen();
   });
 
   test('offers no demo account and no social provider', async () => {
+    render(<Root />);
     await screen.findByLabelText(/e-mail/i);
     expect(screen.queryByText(/Maya|Google|Apple/)).toBeNull();
   });

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
+import { saveFirstProfile } from '../../firebase/profileWrites.js';
 import {
   createProfile,
   displayNameSchema,
@@ -22,6 +23,14 @@ const writeProfileAs = (callerId, userId) =>
   environment.connectAs(callerId).doc(`users/${userId}`).set(createSampleProfile(userId));
 
 test('a user creates their own profile', () => assertSucceeds(writeProfileAs('ben', 'ben')));
+
+test('the app resends an edited first profile after a lost reply', async () => {
+  const db = environment.connectAs('dora');
+  const profile = createSampleProfile('dora');
+  await saveFirstProfile({ db }, profile);
+  await saveFirstProfile({ db }, { ...profile, displayName: 'Dora Dias', createdAt: profile.createdAt + 1 });
+  assert.deepEqual((await db.doc('users/dora').get()).data(), { ...profile, displayName: 'Dora Dias' });
+});
 
 test('a user cannot create the profile of another', () => assertFails(writeProfileAs('ben', 'carla')));
 
