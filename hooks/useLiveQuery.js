@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useIsRestoring, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useServices } from '../context/ServicesContext.js';
 import { fetchSource, subscribeToSource } from '../firebase/reads.js';
@@ -12,6 +12,8 @@ import { findListedDocument } from './findListedDocument.js';
 export function useLiveQuery(source, { isPinned = false } = {}) {
   const { firebase } = useServices();
   const queryClient = useQueryClient();
+  // The cache persists only the changes that follow its restoration.
+  const isRestoring = useIsRestoring();
   const sourceJson = JSON.stringify(source);
   const [failure, setFailure] = useState(null);
   if (failure && failure.sourceJson !== sourceJson) setFailure(null);
@@ -33,12 +35,12 @@ export function useLiveQuery(source, { isPinned = false } = {}) {
 
   useEffect(() => {
     const stableSource = JSON.parse(sourceJson);
-    if (!stableSource || error) return undefined;
+    if (!stableSource || error || isRestoring) return undefined;
     return subscribeToSource(firebase, stableSource, {
       onData: (latestData) => queryClient.setQueryData(['live', stableSource], latestData),
       onError: (listenerError) => setFailure({ sourceJson, error: listenerError }),
     });
-  }, [firebase, queryClient, sourceJson, error]);
+  }, [firebase, queryClient, sourceJson, error, isRestoring]);
 
   const hasSource = Boolean(source);
   const refetch = useCallback(async () => {

@@ -66,3 +66,14 @@ test('pulling the rankings down shows the standings that the server has now', as
 
   expect(await screen.findByText('Ines Costa')).toBeOnTheScreen();
 });
+
+test('the profile is persisted when the server answers before the stored cache has loaded', async () => {
+  AsyncStorage.getItem.mockImplementationOnce(
+    () => new Promise((resolve) => setTimeout(() => resolve(null), 500)),
+  );
+  await openScreen({ userId: 'noah', route: 'DataAndCredits' });
+
+  await waitFor(async () => expect(await AsyncStorage.getItem('queryCache.noah')).toContain('Noah Fischer'), {
+    timeout: 5000,
+  });
+});
