@@ -10,7 +10,7 @@ export const MAX_OFFERED_START_COUNT = 3;
 /** A player who declines or ignores this many challenges in a row appears in the organizer's queue. */
 export const MISSED_CHALLENGE_THRESHOLD = 2;
 
-export const MAX_LISTED_CHALLENGE_COUNT = 20;
+const MAX_LISTED_CHALLENGE_COUNT = 20;
 
 export const OPEN_CHALLENGE_STATUSES = ['pending', 'accepted'];
 

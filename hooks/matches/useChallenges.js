@@ -68,7 +68,13 @@ export function useOpponentPhone(challenge) {
     ['opponentPhone', challenge.id],
     (firebase) =>
       sendCommand(firebase, 'challenges.getOpponentPhone', { arenaId, challengeId: challenge.id }),
-    { enabled: isAvailable, gcTime: 0, meta: { isTransient: true } },
+    {
+      enabled: isAvailable,
+      gcTime: 0,
+      // A write refetches every other query, and the server refuses this one once the result is posted.
+      staleTime: ({ state }) => (state.data ? 'static' : 0),
+      meta: { isTransient: true },
+    },
   );
   return isAvailable ? (query.data?.phone ?? null) : null;
 }

@@ -125,7 +125,7 @@ test('an organizer adds a class, and is told why one with players cannot be dele
   await getButton(page, 'Add a class').click();
   await getSheet(page).getByLabel('Name').fill('Juniors');
   await getButton(page, 'Save').click();
-  await expect(getButton(page, /^Juniors/)).toBeVisible();
+  await expect(getButton(page, 'Move Juniors up')).toBeVisible();
 
   await page.getByRole('button', { name: /^Class A/ }).click();
   await getButton(page, 'Delete').click();

@@ -121,9 +121,12 @@ describe('linking a booking', () => {
   test('a repeat succeeds', async () => {
     const { club, challengeId, challengerId } = await createAcceptedChallenge();
     const booking = await club.bookSlot(challengerId, '18:00');
-    const linkedBooking = await linkBooking(club, booking, challengeId);
-    assert.equal(linkedBooking.challengeId, challengeId);
-    assert.deepEqual(await linkBooking(club, booking, challengeId), linkedBooking);
+    await linkBooking(club, booking, challengeId);
+    assert.deepEqual(await linkBooking(club, booking, challengeId), {
+      ...booking,
+      challengeId,
+      opponentId: club.playerIds[0],
+    });
   });
 
   test('a second one is refused until the first has ended', async () => {
